@@ -1,0 +1,49 @@
+export const LOOPBACK_HOST = '127.0.0.1';
+export const SMS_GATEWAY_DOMAIN = 'sms.pipit.test';
+
+/** A set of local servers. The emulator ports repeat firebase.<name>.json. */
+export interface Environment {
+  name: 'dev' | 'test';
+  projectId: string;
+  ports: {
+    auth: number;
+    firestore: number;
+    functions: number;
+    preview: number;
+    smtp: number;
+    inbox: number;
+  };
+}
+
+export const DEV_ENVIRONMENT: Environment = {
+  name: 'dev',
+  projectId: 'demo-pipit',
+  ports: {
+    auth: 9099,
+    firestore: 8080,
+    functions: 5001,
+    preview: 5173,
+    smtp: 2525,
+    inbox: 8025,
+  },
+};
+
+export const TEST_ENVIRONMENT: Environment = {
+  name: 'test',
+  projectId: 'demo-pipit-test',
+  ports: {
+    auth: 9199,
+    firestore: 8180,
+    functions: 5101,
+    preview: 5273,
+    smtp: 2625,
+    inbox: 8125,
+  },
+};
+
+export function getFunctionsUrl(
+  { projectId, ports }: Environment,
+  host: string = LOOPBACK_HOST,
+): string {
+  return `http://${host}:${ports.functions}/${projectId}/us-central1`;
+}

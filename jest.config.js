@@ -1,0 +1,38 @@
+const reactNativePreset = require('@react-native/jest-preset');
+
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    testEnvironment: 'node',
+    testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+    modulePathIgnorePatterns: ['<rootDir>/build/'],
+    transformIgnorePatterns: ['node_modules/(?!uuid)'],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { ...reactNativePreset.haste, defaultPlatform: platform },
+    testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/build/'],
+    resolver: '<rootDir>/test/support/resolver.js',
+    // The entry that Metro uses.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
+    transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@notifee|lucide-react-native|uuid|immer|react-redux|@reduxjs))',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    ...['unit', 'functions', 'rules', 'acceptance'].map(createNodeProject),
+    ...['ios', 'android'].map(createPhoneProject),
+  ],
+};

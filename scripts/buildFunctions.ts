@@ -1,0 +1,39 @@
+import { build } from 'esbuild';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { dependencies } from '../functions/package.json';
+
+/**
+ * Writes a self-contained functions directory. Cloud builds cannot resolve a
+ * workspace package, so @pipit/domain is bundled and the rest is pinned.
+ */
+export async function buildFunctions(
+  entryPath: string,
+  outputDirectory: string,
+): Promise<void> {
+  const registryDependencies = Object.fromEntries(
+    Object.entries(dependencies).filter(
+      ([name]) => !name.startsWith('@pipit/'),
+    ),
+  );
+  await build({
+    entryPoints: [entryPath],
+    outfile: path.join(outputDirectory, 'index.js'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    sourcemap: true,
+    external: Object.keys(registryDependencies),
+  });
+  const manifest = {
+    name: 'pipit-functions',
+    private: true,
+    main: 'index.js',
+    engines: { node: '22' },
+    dependencies: registryDependencies,
+  };
+  await writeFile(
+    path.join(outputDirectory, 'package.json'),
+    JSON.stringify(manifest, null, 2),
+  );
+}

@@ -1,0 +1,3 @@
+import { runJest } from './support/runJest';
+
+runJest(process.argv.slice(2));
