@@ -1,0 +1,41 @@
+import type { Guardianship } from '@pipit/domain/types/family';
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+import { getGuardianshipRef, type WatchRef } from '../runtime/references';
+
+/** Returns the active Guardianship of userId, or throws permission-denied. */
+export async function requireActiveGuardian(
+  transaction: Transaction,
+  watchRef: WatchRef,
+  userId: string,
+): Promise<Guardianship<Timestamp>> {
+  const snapshot = await transaction.get(getGuardianshipRef(watchRef, userId));
+  const guardianship = snapshot.data();
+  if (guardianship?.state !== 'active') {
+    throw new HttpsError(
+      'permission-denied',
+      `The caller is not an active guardian of watch ${watchRef.id}`,
+    );
+  }
+  return guardianship;
+}
+
+/** Returns the active, primary Guardianship of userId, or throws permission-denied. */
+export async function requirePrimaryGuardian(
+  transaction: Transaction,
+  watchRef: WatchRef,
+  userId: string,
+): Promise<Guardianship<Timestamp>> {
+  const guardianship = await requireActiveGuardian(
+    transaction,
+    watchRef,
+    userId,
+  );
+  if (guardianship.role !== 'primary') {
+    throw new HttpsError(
+      'permission-denied',
+      `The caller is not the primary guardian of watch ${watchRef.id}`,
+    );
+  }
+  return guardianship;
+}
