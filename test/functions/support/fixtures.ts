@@ -1,0 +1,135 @@
+import type { Guardianship } from '@pipit/domain/types/family';
+import type { User } from '@pipit/domain/types/user';
+import type { Watch } from '@pipit/domain/types/watch';
+import { Timestamp } from 'firebase-admin/firestore';
+import { randomInt, randomUUID } from 'node:crypto';
+import { provisionDevice } from '../../../functions/src/devices/provisionDevice';
+import type { Dependencies } from '../../../functions/src/runtime/dependencies';
+import {
+  getCollection,
+  getGuardianshipRef,
+  getWatchRef,
+} from '../../../functions/src/runtime/references';
+
+type FixtureDependencies = Pick<Dependencies, 'firestore' | 'getCurrentTime'>;
+export type BoundWatch = Awaited<ReturnType<typeof createBoundWatch>>;
+
+/** Registers an unpaired watch with a random IMEI. */
+export function createDevice({ firestore }: FixtureDependencies) {
+  return provisionDevice(firestore, `35${randomInt(1e12, 1e13)}`);
+}
+
+/** Creates a User document, but no Auth user, and returns its id: `authSubject` if given. */
+export async function createUser(
+  { firestore, getCurrentTime }: FixtureDependencies,
+  overrides: Partial<User<Timestamp>> = {},
+) {
+  const userId = overrides.authSubject ?? randomUUID();
+  await getCollection(firestore, 'users')
+    .doc(userId)
+    .set({
+      authSubject: userId,
+      email: `${userId}@example.com`,
+      displayName: 'Sam Rivera',
+      phoneE164: null,
+      notificationSettings: {
+        geofences: true,
+        watchStatus: true,
+        messages: true,
+      },
+      alertsReadAt: null,
+      messagesReadAt: {},
+      createdAt: Timestamp.fromMillis(getCurrentTime()),
+      ...overrides,
+    });
+  return userId;
+}
+
+/** Adds an active co-guardian "Dad" and returns their id. Creates the user unless `userId` is given. */
+export async function addGuardian(
+  dependencies: FixtureDependencies,
+  watchId: string,
+  overrides: Partial<Guardianship<Timestamp>> = {},
+) {
+  const { firestore, getCurrentTime } = dependencies;
+  const userId = overrides.userId ?? (await createUser(dependencies));
+  const user = await getCollection(firestore, 'users').doc(userId).get();
+  await getGuardianshipRef(getWatchRef(firestore, watchId), userId).set({
+    watchId,
+    userId,
+    role: 'co',
+    state: 'active',
+    relationship: 'Dad',
+    invitedBy: null,
+    createdAt: Timestamp.fromMillis(getCurrentTime()),
+    email: user.get('email'),
+    displayName: user.get('displayName'),
+    phoneE164: user.get('phoneE164'),
+    watchNickname: 'Mia',
+    invitedByName: null,
+    ...overrides,
+  });
+  return userId;
+}
+
+/** Creates the online watch "Mia" with its primary guardian "Mom". Creates the user unless `primaryId` is given. */
+export async function createBoundWatch(
+  dependencies: FixtureDependencies,
+  {
+    primaryId: existingUserId,
+    ...overrides
+  }: Partial<Watch<Timestamp>> & { primaryId?: string } = {},
+) {
+  const { firestore, getCurrentTime } = dependencies;
+  const device = await createDevice(dependencies);
+  const primaryId = existingUserId ?? (await createUser(dependencies));
+  const watchRef = getCollection(firestore, 'watches').doc();
+  await Promise.all([
+    watchRef.set({
+      ...buildWatch(device.imei, getCurrentTime()),
+      ...overrides,
+    }),
+    getCollection(firestore, 'devices')
+      .doc(device.imei)
+      .update({ watchId: watchRef.id }),
+    addGuardian(dependencies, watchRef.id, {
+      userId: primaryId,
+      role: 'primary',
+      relationship: 'Mom',
+    }),
+  ]);
+  return { ...device, watchId: watchRef.id, watchRef, primaryId };
+}
+
+export function buildWatch(
+  imei: string,
+  currentTime: number,
+): Watch<Timestamp> {
+  return {
+    imei,
+    createdAt: Timestamp.fromMillis(currentTime),
+    nickname: 'Mia',
+    birthdate: null,
+    simE164: '+15415550142',
+    photoUri: null,
+    avatarId: 'fox',
+    timeZone: 'America/Los_Angeles',
+    bindingState: 'bound',
+    claimantId: null,
+    claimantRelationship: null,
+    confirmationCode: null,
+    pairingExpiresAt: null,
+    unboundReason: null,
+    online: true,
+    lastSeenAt: Timestamp.fromMillis(currentTime),
+    batteryPct: 80,
+    isCharging: false,
+    isOnWrist: true,
+    latestFix: null,
+    liveTrackingUntil: null,
+    locationIntervalMin: 5,
+    schoolMode: { enabled: false, ranges: [] },
+    allowedCallers: { enabled: false, callers: [] },
+    pendingSettings: [],
+  };
+}
