@@ -1,0 +1,42 @@
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+import {
+  createAuthenticatedHandler,
+  documentIdSchema,
+} from '../runtime/callable';
+import { getGuardianshipRef, getWatchRef } from '../runtime/references';
+import { recordAuditEvent } from './auditLog';
+import { requirePrimaryGuardian } from './authorization';
+
+export const transferPrimaryRole =
+  createAuthenticatedHandler<'transferPrimaryRole'>(
+    z.object({ watchId: documentIdSchema, userId: documentIdSchema }),
+    ({ firestore, getCurrentTime }, callerId, { watchId, userId }) =>
+      firestore.runTransaction(async transaction => {
+        const watchRef = getWatchRef(firestore, watchId);
+        const caller = await requirePrimaryGuardian(
+          transaction,
+          watchRef,
+          callerId,
+        );
+        const successorRef = getGuardianshipRef(watchRef, userId);
+        const successor = (await transaction.get(successorRef)).data();
+        if (successor?.state !== 'active' || successor.role !== 'co') {
+          throw new HttpsError(
+            'failed-precondition',
+            `userId ${userId} is not an active co-guardian of watch ${watchId}`,
+          );
+        }
+
+        transaction.update(getGuardianshipRef(watchRef, callerId), {
+          role: 'co',
+        });
+        transaction.update(successorRef, { role: 'primary' });
+        recordAuditEvent(transaction, watchRef, {
+          type: 'primary_transferred',
+          actor: caller,
+          subjectLabel: successor.relationship,
+          createdAt: getCurrentTime(),
+        });
+      }),
+  );
