@@ -2,6 +2,7 @@ import { build } from 'esbuild';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { dependencies } from '../functions/package.json';
+import { assertNoDevelopmentCode } from './assertNoDevelopmentCode';
 
 /**
  * Writes a self-contained functions directory. Cloud builds cannot resolve a
@@ -36,4 +37,12 @@ export async function buildFunctions(
     path.join(outputDirectory, 'package.json'),
     JSON.stringify(manifest, null, 2),
   );
+}
+
+/** Builds the directory that firebase.json deploys, and returns its bundle's path. */
+export async function buildReleaseFunctions(): Promise<string> {
+  const bundlePath = 'build/functions/index.js';
+  await buildFunctions('functions/src/index.ts', path.dirname(bundlePath));
+  assertNoDevelopmentCode(bundlePath);
+  return bundlePath;
 }
