@@ -26,4 +26,6 @@ export type Command<Time = EpochMs> = CommandRequest & {
   state: CommandState;
   createdAt: Time;
   ackedAt?: Time | null;
+  /** Server-written: the value of this settings command has been stored. */
+  isApplied?: boolean;
 };

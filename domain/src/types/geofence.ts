@@ -44,7 +44,7 @@ export interface Geofence<Time = EpochMs> extends GeofenceSettings {
   /**
    * Deadline of the missed-arrival check. The owner sets it to the server
    * timestamp with every write that holds an expectedArrival, and
-   * processDeadlines then advances it to the next expected time.
+   * processDeadlines then advances it towards the next expected time.
    */
   arrivalCheckAt?: Time | null;
   updatedAt: Time;

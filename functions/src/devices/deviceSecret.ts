@@ -1,4 +1,5 @@
-import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { computeSha256 } from '../runtime/sha256';
 
 const DEVICE_SECRET_BYTES = 32;
 
@@ -8,7 +9,7 @@ export function createDeviceSecret(): string {
 
 /** The secret has 256 random bits, so it needs neither a salt nor a slow hash. */
 export function hashDeviceSecret(deviceSecret: string): string {
-  return createHash('sha256').update(deviceSecret).digest('hex');
+  return computeSha256(deviceSecret);
 }
 
 export function matchesSecretHash(

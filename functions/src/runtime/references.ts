@@ -9,14 +9,16 @@ import type { FixBucket } from '@pipit/domain/types/fix';
 import type { Geofence } from '@pipit/domain/types/geofence';
 import type { Media, Message } from '@pipit/domain/types/message';
 import type { PushMessage, User } from '@pipit/domain/types/user';
-import type { EmergencyContact, Watch } from '@pipit/domain/types/watch';
+import type { EmergencyContact } from '@pipit/domain/types/watch';
 import type {
+  CollectionGroup,
   CollectionReference,
   DocumentReference,
   Firestore,
   Query,
   Timestamp,
 } from 'firebase-admin/firestore';
+import type { Delivery, Notification, StoredWatch } from './serverDocuments';
 
 /** devices/{imei} */
 export interface Device {
@@ -29,7 +31,7 @@ export interface Device {
 interface RootCollections {
   users: User<Timestamp>;
   devices: Device;
-  watches: Watch<Timestamp>;
+  watches: StoredWatch;
   guardianships: Guardianship<Timestamp>;
   accessRequests: AccessRequest<Timestamp>;
 }
@@ -44,6 +46,8 @@ interface WatchCollections {
   sosTests: SosTest<Timestamp>;
   emergencyContacts: EmergencyContact;
   auditEvents: AuditEvent<Timestamp>;
+  notifications: Notification;
+  deliveries: Delivery;
 }
 
 export type WatchRef = DocumentReference<RootCollections['watches']>;
@@ -68,6 +72,25 @@ export function getWatchCollection<Name extends keyof WatchCollections>(
   return watchRef.collection(name) as CollectionReference<
     WatchCollections[Name]
   >;
+}
+
+/** Queries one subcollection across all watches. */
+export function getCollectionGroup<Name extends keyof WatchCollections>(
+  firestore: Firestore,
+  name: Name,
+): Query<WatchCollections[Name]> {
+  return firestore.collectionGroup(name) as CollectionGroup<
+    WatchCollections[Name]
+  >;
+}
+
+/** Returns the watch of a document at watches/{watchId}/{collection}/{id}. */
+export function getParentWatchRef({
+  firestore,
+  path,
+}: DocumentReference): WatchRef {
+  const [, watchId] = path.split('/');
+  return getWatchRef(firestore, watchId);
 }
 
 export function getGuardianshipRef(

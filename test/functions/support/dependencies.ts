@@ -2,6 +2,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { registerProjectId } from '../../support/projectRegistry';
 import {
   createRecordingMailer,
   createRecordingPushSender,
@@ -32,6 +33,7 @@ export function setUpDependencies() {
     throw new Error('FIRESTORE_EMULATOR_HOST is not set; run `npm test`');
   }
   const projectId = `demo-${randomUUID().slice(0, 8)}`;
+  registerProjectId(projectId);
   const app = initializeApp({ projectId }, projectId);
   let currentTime = START_TIME;
   const dependencies = {

@@ -1,0 +1,139 @@
+import {
+  COMMAND_TIMEOUT_MS,
+  OFFLINE_TIMEOUT_MS,
+  SECOND_MS,
+} from '@pipit/domain/limits';
+import type { EpochMs } from '@pipit/domain/types/common';
+import { Timestamp, type Query } from 'firebase-admin/firestore';
+import { getOfflineTime, markWatchOffline } from '../alerts/markWatchOffline';
+import {
+  getCommandTimeoutTime,
+  OPEN_COMMAND_STATES,
+  timeOutCommand,
+} from '../commands/commandState';
+import { expireClaim } from '../devices/claim';
+import { checkArrival } from '../geofences/checkArrival';
+import { attemptDueDelivery } from '../notifications/attemptDelivery';
+import { dispatchNotification } from '../notifications/dispatchNotifications';
+import type { Dependencies } from '../runtime/dependencies';
+import {
+  getCollection,
+  getCollectionGroup,
+  getParentWatchRef,
+} from '../runtime/references';
+import { settleTasks } from '../runtime/settleTasks';
+import { createDeadlineProcessor } from './deadlineProcessor';
+
+/** The schedule's interval of one minute, plus a margin for a late start of the next run. */
+const LOOKAHEAD_MS = 65 * SECOND_MS;
+
+function selectUntil<Data>(
+  query: Query<Data>,
+  field: keyof Data & string,
+  endTime: EpochMs,
+): Query<Data> {
+  return query.where(field, '<=', Timestamp.fromMillis(endTime)).orderBy(field);
+}
+
+const processCommandTimeouts = createDeadlineProcessor({
+  buildQuery: (firestore, endTime) =>
+    selectUntil(
+      getCollectionGroup(firestore, 'commands').where(
+        'state',
+        'in',
+        OPEN_COMMAND_STATES,
+      ),
+      'createdAt',
+      endTime - COMMAND_TIMEOUT_MS,
+    ),
+  getDueTime: getCommandTimeoutTime,
+  applyDeadline: (_dependencies, { ref }) => timeOutCommand(ref),
+});
+
+const processClaimExpiries = createDeadlineProcessor({
+  buildQuery: (firestore, endTime) =>
+    selectUntil(
+      getCollection(firestore, 'watches'),
+      'pairingExpiresAt',
+      endTime,
+    ),
+  getDueTime: ({ pairingExpiresAt }) => pairingExpiresAt?.toMillis() ?? 0,
+  applyDeadline: (dependencies, { ref }) => expireClaim(dependencies, ref),
+});
+
+const processReportTimeouts = createDeadlineProcessor({
+  buildQuery: (firestore, endTime) =>
+    selectUntil(
+      getCollection(firestore, 'watches').where('online', '==', true),
+      'lastSeenAt',
+      endTime - OFFLINE_TIMEOUT_MS,
+    ),
+  getDueTime: getOfflineTime,
+  applyDeadline: (dependencies, { ref }) => markWatchOffline(dependencies, ref),
+});
+
+const processArrivalChecks = createDeadlineProcessor({
+  buildQuery: (firestore, endTime) =>
+    selectUntil(
+      getCollectionGroup(firestore, 'geofences'),
+      'arrivalCheckAt',
+      endTime,
+    ),
+  getDueTime: ({ arrivalCheckAt }) => arrivalCheckAt?.toMillis() ?? 0,
+  applyDeadline: (dependencies, { ref }) => checkArrival(dependencies, ref),
+});
+
+/** SOS repeats, and notifications whose first dispatch failed. */
+const processNotifications = createDeadlineProcessor({
+  buildQuery: (firestore, endTime) =>
+    selectUntil(
+      getCollectionGroup(firestore, 'notifications'),
+      'dueAt',
+      endTime,
+    ),
+  getDueTime: ({ dueAt }) => dueAt.toMillis(),
+  applyDeadline: (dependencies, snapshot) =>
+    dispatchNotification(
+      dependencies,
+      getParentWatchRef(snapshot.ref),
+      snapshot.data(),
+    ),
+});
+
+/** Fallbacks for unconfirmed pushes, and retries. */
+const processDeliveries = createDeadlineProcessor({
+  buildQuery: (firestore, endTime) =>
+    selectUntil(getCollectionGroup(firestore, 'deliveries'), 'dueAt', endTime),
+  getDueTime: ({ dueAt }) => dueAt.toMillis(),
+  applyDeadline: attemptDueDelivery,
+});
+
+const PROCESSORS = [
+  processCommandTimeouts,
+  processClaimExpiries,
+  processNotifications,
+  processReportTimeouts,
+  processArrivalChecks,
+  processDeliveries,
+];
+
+/** Applies the deadlines that are due at getCurrentTime(), one type after another, without waiting. */
+export async function processDueDeadlines(
+  dependencies: Dependencies,
+): Promise<void> {
+  const currentTime = dependencies.getCurrentTime();
+  for (const processType of PROCESSORS) {
+    await processType(dependencies, currentTime);
+  }
+}
+
+/** Applies each deadline that is due before the next scheduled run, at its due time. */
+export async function processUpcomingDeadlines(
+  dependencies: Dependencies,
+): Promise<void> {
+  const endTime = dependencies.getCurrentTime() + LOOKAHEAD_MS;
+  await settleTasks(
+    PROCESSORS.map(processType => processType(dependencies, endTime)),
+    'Querying deadlines failed',
+  );
+}

@@ -1,0 +1,44 @@
+import type { EpochMs } from '@pipit/domain/types/common';
+import type { Dependencies } from '../runtime/dependencies';
+import { getCollection, type WatchRef } from '../runtime/references';
+import type { StoredWatch } from '../runtime/serverDocuments';
+
+/** False from pairingExpiresAt on, even before expireClaim has run. */
+export function isClaimPending(
+  watch: StoredWatch,
+  currentTime: EpochMs,
+): boolean {
+  return (
+    watch.bindingState === 'pending' &&
+    watch.pairingExpiresAt !== null &&
+    currentTime < watch.pairingExpiresAt.toMillis()
+  );
+}
+
+/** Marks an overdue claim as expired and releases its device. */
+export async function expireClaim(
+  { firestore, getCurrentTime }: Dependencies,
+  watchRef: WatchRef,
+): Promise<void> {
+  await firestore.runTransaction(async transaction => {
+    const watch = (await transaction.get(watchRef)).data();
+    if (
+      watch?.bindingState !== 'pending' ||
+      isClaimPending(watch, getCurrentTime())
+    ) {
+      return;
+    }
+    const device = await transaction.get(
+      getCollection(firestore, 'devices').doc(watch.imei),
+    );
+    if (device.data()?.watchId === watchRef.id) {
+      transaction.update(device.ref, { watchId: null });
+    }
+    transaction.update(watchRef, {
+      bindingState: 'unbound',
+      unboundReason: 'expired',
+      pairingExpiresAt: null,
+      confirmationCode: null,
+    });
+  });
+}

@@ -1,0 +1,46 @@
+import { getFixBucketId } from '@pipit/domain/fixBucket';
+import { HOUR_MS } from '@pipit/domain/limits';
+import type { FixBucket } from '@pipit/domain/types/fix';
+import { Timestamp } from 'firebase-admin/firestore';
+import { getWatchCollection } from '../runtime/references';
+import type { IngestContext } from './ingestContext';
+
+/** Merges the fixes that are not stored yet into their hourly buckets, and advances latestFix. */
+export function storeFixes({
+  transaction,
+  watchRef,
+  report,
+  newFixes,
+  fixBuckets,
+  watchUpdate,
+}: IngestContext): void {
+  const storedSeconds = new Set(
+    fixBuckets.flatMap(({ fixes }) => Object.keys(fixes).map(Number)),
+  );
+  const unstoredFixes = report.fixes.filter(
+    ({ recordedAt }) => !storedSeconds.has(recordedAt.seconds),
+  );
+
+  const bucketsById = new Map<string, FixBucket<Timestamp>>();
+  for (const fix of unstoredFixes) {
+    const time = fix.recordedAt.toMillis();
+    const bucketId = getFixBucketId(time);
+    const bucket = bucketsById.get(bucketId) ?? {
+      startsAt: Timestamp.fromMillis(time - (time % HOUR_MS)),
+      fixes: {},
+    };
+    bucket.fixes[fix.recordedAt.seconds] = fix;
+    bucketsById.set(bucketId, bucket);
+  }
+  for (const [bucketId, bucket] of bucketsById) {
+    transaction.set(
+      getWatchCollection(watchRef, 'fixBuckets').doc(bucketId),
+      bucket,
+      { merge: true },
+    );
+  }
+
+  if (newFixes.length > 0) {
+    watchUpdate.latestFix = newFixes.at(-1);
+  }
+}
