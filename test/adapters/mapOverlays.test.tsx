@@ -1,0 +1,118 @@
+import './support/nativeModules';
+import { act, render, screen } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
+import type { MapMarkerProps } from '../../src/platform/map';
+import { MapMarker } from '../../src/platform/native/map/MapMarker';
+import {
+  MapCircle,
+  MapPolyline,
+} from '../../src/platform/native/map/MapShapes';
+import { emitNativeEvent, getNativeProps } from './support/nativeViews';
+
+const MARKER = 'RNMapsMarker';
+const CIRCLE = Platform.OS === 'ios' ? 'AIRMapCircle' : 'RNMapsCircle';
+const POLYLINE = Platform.OS === 'ios' ? 'AIRMapPolyline' : 'RNMapsPolyline';
+const COORDINATE = { lat: 44, lng: -123 };
+const LAT_LNG = { latitude: 44, longitude: -123 };
+const STROKE = { strokeColor: '#19A474', strokeWidth: 2 };
+
+jest.useFakeTimers();
+
+function createMarker(props: Partial<MapMarkerProps> = {}) {
+  return (
+    <MapMarker
+      coordinate={COORDINATE}
+      size={{ width: 40, height: 60 }}
+      anchor={{ x: 0.5, y: 1 }}
+      contentKey="fox"
+      {...props}
+    >
+      <View />
+    </MapMarker>
+  );
+}
+
+describe('MapMarker', () => {
+  it('anchors the same point on Google Maps and Apple Maps', () => {
+    render(createMarker());
+
+    expect(getNativeProps(MARKER)).toMatchObject({
+      coordinate: LAT_LNG,
+      anchor: { x: 0.5, y: 1 },
+      centerOffset: { x: 0, y: -30 },
+    });
+  });
+
+  it('stops rasterizing its children once they are drawn', () => {
+    render(createMarker());
+
+    act(() => jest.advanceTimersByTime(500));
+
+    expect(getNativeProps(MARKER).tracksViewChanges).toBe(false);
+  });
+
+  it('rasterizes its children again when contentKey changes', () => {
+    render(createMarker());
+    act(() => jest.advanceTimersByTime(500));
+
+    screen.rerender(createMarker({ contentKey: 'bear' }));
+
+    expect(getNativeProps(MARKER).tracksViewChanges).toBe(true);
+  });
+
+  it('is draggable only with onDragEnd', () => {
+    render(createMarker());
+    expect(getNativeProps(MARKER).draggable).toBe(false);
+
+    screen.rerender(createMarker({ onDragEnd: jest.fn() }));
+
+    expect(getNativeProps(MARKER).draggable).toBe(true);
+  });
+
+  it.each(['onDrag', 'onDragEnd'])(
+    'calls %s with the coordinate',
+    eventName => {
+      const listener = jest.fn();
+      render(createMarker({ [eventName]: listener }));
+
+      emitNativeEvent(MARKER, eventName, { coordinate: LAT_LNG });
+
+      expect(listener).toHaveBeenCalledWith(COORDINATE);
+    },
+  );
+});
+
+it('draws a circle with its radius in meters', () => {
+  render(
+    <MapCircle
+      {...STROKE}
+      center={COORDINATE}
+      radiusM={200}
+      fillColor="#FFFFFF"
+    />,
+  );
+
+  expect(getNativeProps(CIRCLE)).toMatchObject({
+    ...STROKE,
+    center: LAT_LNG,
+    radius: 200,
+  });
+});
+
+it('draws a geodesic polyline', () => {
+  render(<MapPolyline {...STROKE} coordinates={[COORDINATE]} />);
+
+  expect(getNativeProps(POLYLINE)).toMatchObject({
+    ...STROKE,
+    coordinates: [LAT_LNG],
+    geodesic: true,
+  });
+});
+
+it('measures dashes in points on iOS and in pixels on Android', () => {
+  render(<MapPolyline {...STROKE} coordinates={[COORDINATE]} isDashed />);
+
+  expect(getNativeProps(POLYLINE).lineDashPattern).toEqual(
+    Platform.select({ ios: [4, 8], android: [8, 16] }),
+  );
+});

@@ -1,0 +1,19 @@
+import { act, screen } from '@testing-library/react-native';
+
+/** Returns the props that the native view manager viewName receives. */
+export function getNativeProps(viewName: string) {
+  return screen.UNSAFE_root.find(({ type }) => type === viewName).props;
+}
+
+export function emitNativeEvent(
+  viewName: string,
+  eventName: string,
+  nativeEvent: object = {},
+) {
+  act(() => {
+    getNativeProps(viewName)[eventName]({
+      nativeEvent,
+      stopPropagation: jest.fn(),
+    });
+  });
+}
