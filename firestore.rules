@@ -305,9 +305,10 @@ service cloud.firestore {
             && (phones.size() <= 2 || isPhoneE164(phones[2]));
         }
 
+        // Shorter than hasOnly and isName: a request may evaluate only 1,000 expressions.
         function isCaller(caller) {
           return caller.size() == 2
-            && isName(caller.name)
+            && caller.name.matches('.{1,40}')
             && isPhoneE164(caller.phoneE164);
         }
 
