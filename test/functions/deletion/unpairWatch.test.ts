@@ -1,0 +1,80 @@
+import { unpairWatch } from '../../../functions/src/deletion/unpairWatch';
+import { requestAccess } from '../../../functions/src/family/requestAccess';
+import { pairWatch } from '../../../functions/src/pairing/pairWatch';
+import { setUpDependencies } from '../support/dependencies';
+import { createFamily, type Family } from '../support/family';
+import { addGuardian, createBoundWatch } from '../support/fixtures';
+import { buildInvocation } from '../support/invocation';
+import { buildPairingRequest } from '../support/pairingRequest';
+import { findPathsContaining } from '../support/readDatabase';
+import { addWatchHistory } from '../support/watchHistory';
+
+const dependencies = setUpDependencies();
+
+let family: Family;
+
+beforeEach(async () => {
+  family = await createFamily(dependencies);
+});
+
+function unpairAsPrimary() {
+  return unpairWatch(
+    dependencies,
+    buildInvocation('sam', { watchId: family.watchId }),
+  );
+}
+
+it('leaves no document that refers to the watch', async () => {
+  await addWatchHistory(dependencies, family);
+  await addGuardian(dependencies, family.watchId, { state: 'invited' });
+  await requestAccess(
+    dependencies,
+    buildInvocation('kim', { imei: family.imei, relationship: 'Aunt' }),
+  );
+
+  await unpairAsPrimary();
+
+  expect(await findPathsContaining(dependencies, family.watchId)).toEqual([]);
+});
+
+it('keeps every document of the family’s other watch', async () => {
+  const otherWatch = await createBoundWatch(dependencies, { primaryId: 'sam' });
+  await addGuardian(dependencies, otherWatch.watchId, { userId: 'alex' });
+  await addWatchHistory(dependencies, otherWatch);
+  const expectedPaths = await findPathsContaining(
+    dependencies,
+    otherWatch.watchId,
+  );
+
+  await unpairAsPrimary();
+
+  expect(expectedPaths).toContain(`${otherWatch.watchRef.path}/media/byAlex`);
+  expect(await findPathsContaining(dependencies, otherWatch.watchId)).toEqual(
+    expectedPaths,
+  );
+});
+
+it('e-mails the active co-guardians', async () => {
+  await addGuardian(dependencies, family.watchId, { state: 'removed' });
+
+  await unpairAsPrimary();
+
+  expect(dependencies.mailer.emails).toEqual([
+    {
+      to: 'alex@example.com',
+      subject: 'Mia’s watch was unpaired',
+      text: expect.stringContaining('not even for an SOS'),
+    },
+  ]);
+});
+
+it('lets the next family pair the device under a new watch id', async () => {
+  await unpairAsPrimary();
+
+  const { watchId } = await pairWatch(
+    dependencies,
+    buildInvocation('kim', buildPairingRequest(family.imei)),
+  );
+
+  expect(watchId).not.toBe(family.watchId);
+});
