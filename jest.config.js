@@ -32,7 +32,13 @@ function createPhoneProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    ...['unit', 'functions', 'rules', 'acceptance'].map(createNodeProject),
+    ...['unit', 'functions', 'rules'].map(createNodeProject),
+    {
+      ...createNodeProject('acceptance'),
+      globalSetup: '<rootDir>/test/support/browser/buildPreview.js',
+      testEnvironment: '<rootDir>/test/support/browser/environment.js',
+      globals: { DEVICE_SCALE_FACTOR: 1 },
+    },
     ...['ios', 'android'].map(createPhoneProject),
   ],
 };

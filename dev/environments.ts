@@ -1,5 +1,7 @@
 export const LOOPBACK_HOST = '127.0.0.1';
 export const SMS_GATEWAY_DOMAIN = 'sms.pipit.test';
+export const PREVIEW_PORT = 5173;
+export const METRO_PORT = 8081;
 
 /** A set of local servers. The emulator ports repeat firebase.<name>.json. */
 export interface Environment {
@@ -9,7 +11,6 @@ export interface Environment {
     auth: number;
     firestore: number;
     functions: number;
-    preview: number;
     smtp: number;
     inbox: number;
   };
@@ -22,7 +23,6 @@ export const DEV_ENVIRONMENT: Environment = {
     auth: 9099,
     firestore: 8080,
     functions: 5001,
-    preview: 5173,
     smtp: 2525,
     inbox: 8025,
   },
@@ -35,7 +35,6 @@ export const TEST_ENVIRONMENT: Environment = {
     auth: 9199,
     firestore: 8180,
     functions: 5101,
-    preview: 5273,
     smtp: 2625,
     inbox: 8125,
   },

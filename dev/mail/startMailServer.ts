@@ -2,8 +2,9 @@ import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { SMTPServer } from 'smtp-server';
-import type { RunningServer } from '../backend/startEmulators';
 import { LOOPBACK_HOST, type Environment } from '../environments';
+import { assertPortsFree } from '../prerequisites';
+import type { RunningServer } from '../startProcess';
 
 export interface CaughtMessage {
   to: string;
@@ -15,6 +16,10 @@ export interface CaughtMessage {
 export async function startMailServer({
   ports,
 }: Environment): Promise<RunningServer> {
+  await assertPortsFree({
+    'the SMTP server': ports.smtp,
+    'the mail inbox': ports.inbox,
+  });
   const messages: CaughtMessage[] = [];
 
   const smtpServer = new SMTPServer({

@@ -1,0 +1,3 @@
+module.exports = {
+  overrides: [{ files: ['*.mts'], parser: '@typescript-eslint/parser' }],
+};

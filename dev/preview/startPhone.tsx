@@ -1,0 +1,62 @@
+import { initializeApp } from 'firebase/app';
+import {
+  browserLocalPersistence,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { createBackend } from '../../src/services/backend';
+import { connectToEmulators, getFirebaseOptions } from '../connectToEmulators';
+import {
+  DEV_ENVIRONMENT,
+  LOOPBACK_HOST,
+  TEST_ENVIRONMENT,
+} from '../environments';
+import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { Panel } from './panel/Panel';
+import { PanelDrawer } from './panel/PanelDrawer';
+import { enforceAirplaneMode } from './phone/airplaneMode';
+import { getPhoneState, updatePhoneSettings } from './phone/phoneStore';
+import { SystemOverlay } from './phone/SystemOverlay';
+
+const environment =
+  import.meta.env.MODE === 'test' ? TEST_ENVIRONMENT : DEV_ENVIRONMENT;
+
+/** Renders the app into rootElement, and the panel beside the phone frame or in a drawer. */
+export function startPhone(rootElement: HTMLElement): void {
+  enforceAirplaneMode();
+  const app = initializeApp(getFirebaseOptions(environment));
+  const backend = connectToEmulators(
+    createBackend(app, browserLocalPersistence),
+    environment,
+    LOOPBACK_HOST,
+  );
+
+  async function signIn(customToken: string): Promise<void> {
+    await signOut(backend.auth);
+    await signInWithCustomToken(backend.auth, customToken);
+  }
+
+  const panelElement = window.parent.document.getElementById('panel');
+  if (panelElement) {
+    createRoot(panelElement).render(<Panel onSignIn={signIn} />);
+  }
+  createRoot(rootElement).render(
+    <>
+      <App backend={backend} adapters={createPreviewAdapters(backend)} />
+      <SystemOverlay />
+      {!panelElement && (
+        <PanelDrawer>
+          <Panel onSignIn={signIn} />
+        </PanelDrawer>
+      )}
+    </>,
+  );
+
+  window.previewPhone = {
+    getState: getPhoneState,
+    updateSettings: updatePhoneSettings,
+    signIn,
+  };
+}

@@ -1,0 +1,12 @@
+@import '@fontsource/inter/400.css';
+@import '@fontsource/inter/500.css';
+@import '@fontsource/inter/600.css';
+@import '@fontsource/inter/700.css';
+@import 'leaflet/dist/leaflet.css';
+@import './base.css';
+@import './system.css';
+@import './adapters.css';
+@import './picker.css';
+@import './panel.css';
+@import './controls.css';
+@import './watch.css';
