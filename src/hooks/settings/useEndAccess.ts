@@ -1,0 +1,24 @@
+import { removeGuardian } from '../../services/guardianService';
+import { unpairWatch } from '../../services/watchService';
+import { useAction, type Action } from '../useAction';
+import { useSession } from '../useSession';
+import { useNickname } from '../useWatch';
+
+// WatchGuard closes the watch's screens when either action succeeds.
+
+export function useUnpairWatch(watchId: string): Action {
+  const session = useSession();
+  return useAction(() => unpairWatch(session, watchId), {
+    successMessage: `${useNickname(watchId)}’s watch was unpaired`,
+  });
+}
+
+export function useLeaveWatch(watchId: string): Action {
+  const session = useSession();
+  return useAction(
+    () => removeGuardian(session, { watchId, userId: session.userId }),
+    {
+      successMessage: `You’re no longer ${useNickname(watchId)}’s guardian`,
+    },
+  );
+}
