@@ -1,0 +1,59 @@
+import type { WatchAlert } from '@pipit/domain/alertFeed';
+import type { EpochMs } from '@pipit/domain/types/common';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { markAlertsRead } from '../../services/alertService';
+import { requestWithRetry } from '../../services/retry';
+import { useIsConnected } from '../useConnection';
+import { useIsAppActive } from '../useIsAppActive';
+import { useSession } from '../useSession';
+import { useAppSelector } from '../useStore';
+import { useStoredAlerts } from './useStoredAlerts';
+
+/** An alert is unread when its createdAt is later, so a delayed alert is unread however old its event is. */
+export function useAlertsReadAt(): EpochMs {
+  return useAppSelector(state => state.account.profile?.alertsReadAt ?? 0);
+}
+
+/** Returns alertsReadAt as of the moment the screen gained focus, so that unread marks last for the visit. */
+export function useAlertsReadAtOnFocus(): EpochMs {
+  const readAt = useAlertsReadAt();
+  const [readAtOnFocus, setReadAtOnFocus] = useState(readAt);
+  if (!useIsFocused() && readAtOnFocus !== readAt) {
+    setReadAtOnFocus(readAt);
+  }
+  return readAtOnFocus;
+}
+
+export function useUnreadAlerts(): WatchAlert[] {
+  const readAt = useAlertsReadAt();
+  return useStoredAlerts('recentAlerts').filter(
+    ({ createdAt }) => createdAt > readAt,
+  );
+}
+
+/** Advances alertsReadAt while the focused screen displays every unread alert. */
+export function useMarkAlertsRead(
+  isDisplayed: (alert: WatchAlert) => boolean,
+): void {
+  const session = useSession();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const isConnected = useIsConnected();
+  const unreadAlerts = useUnreadAlerts();
+  const newestCreatedAt = Math.max(
+    ...unreadAlerts.map(({ createdAt }) => createdAt),
+  );
+  const shouldMark =
+    isFocused &&
+    isAppActive &&
+    isConnected &&
+    unreadAlerts.length > 0 &&
+    unreadAlerts.every(isDisplayed);
+
+  useEffect(() => {
+    if (shouldMark) {
+      return requestWithRetry(() => markAlertsRead(session, newestCreatedAt));
+    }
+  }, [newestCreatedAt, session, shouldMark]);
+}

@@ -1,0 +1,102 @@
+import type { AlertPosition } from '@pipit/domain/alertPosition';
+import { getDistanceM } from '@pipit/domain/geo';
+import Clock from 'lucide-react-native/icons/clock';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { MapCaption } from '../../components/map/MapCaption';
+import { MapView } from '../../components/map/MapView';
+import { PositionOverlay } from '../../components/map/PositionOverlay';
+import { useAdapters } from '../../contexts/DependenciesContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { SosTracking } from '../../hooks/alerts/useSosTracking';
+import { useFollowedRegion } from '../../hooks/map/useFollowedRegion';
+import { useCircleRegion } from '../../hooks/useCircleRegion';
+import type { MapPadding } from '../../platform/map';
+import { radii, spacing } from '../../theme/tokens';
+
+const MIN_VIEWPORT_RADIUS_M = 160;
+const VIEWPORT_SCALE = 1.15;
+/** The marker extends above its coordinate by this much. */
+const MARKER_HEIGHT = 64;
+const MAP_PADDING: MapPadding = {
+  top: radii.sheet + MARKER_HEIGHT,
+  right: spacing.screen,
+  bottom: radii.sheet,
+  left: spacing.screen,
+};
+
+interface SosMapProps {
+  watchId: string;
+  position: AlertPosition;
+  tracking: SosTracking;
+}
+
+export function SosMap({
+  watchId,
+  position,
+  tracking,
+}: SosMapProps): ReactNode {
+  const { map } = useAdapters();
+  const { colors } = useTheme();
+  const { trail, isLive, trackingLabel, headline } = tracking;
+  const extentM = Math.max(
+    position.accuracyM,
+    ...trail.map(point => getDistanceM(point, position)),
+  );
+  const { region, stopFollowing, resumeFollowing } = useFollowedRegion(
+    useCircleRegion(
+      position,
+      Math.max(MIN_VIEWPORT_RADIUS_M, extentM * VIEWPORT_SCALE),
+    ),
+  );
+  return (
+    <View style={styles.container}>
+      <MapView
+        description={`Map. ${headline}`}
+        region={region}
+        padding={MAP_PADDING}
+        isInteractive
+        onPanStart={stopFollowing}
+      >
+        {trail.length > 1 && (
+          <map.Polyline
+            coordinates={trail}
+            strokeColor={colors.sos}
+            strokeWidth={5}
+            zIndex={3}
+          />
+        )}
+        <PositionOverlay watchId={watchId} position={position} variant="sos" />
+      </MapView>
+      <View style={styles.controls}>
+        <MapCaption
+          icon={isLive ? Radio : Clock}
+          tone={isLive ? 'danger' : 'neutral'}
+          label={trackingLabel}
+        />
+        <IconButton
+          icon={LocateFixed}
+          label="Center the map"
+          onPress={resumeFollowing}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The map extends under the rounded corners of the banner and the panel.
+  container: { flex: 1, marginVertical: -radii.sheet },
+  controls: {
+    marginTop: radii.sheet + spacing.sm,
+    marginHorizontal: spacing.screen,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});
