@@ -76,8 +76,11 @@ function normalizeEvent(
     occurredAt !== null &&
     !findTimeError('occurredAt', occurredAt, currentTime);
   return {
-    // Without a UUID or a time, only copies received in the same minute count as one SOS.
-    id: normalizeItemId(id, occurredAt ?? Math.floor(currentTime / MINUTE_MS)),
+    // Without a UUID or a plausible time, only copies received in the same minute count as one SOS.
+    id: normalizeItemId(
+      id,
+      isTimeUsable ? occurredAt : Math.floor(currentTime / MINUTE_MS),
+    ),
     type,
     occurredAt: isTimeUsable ? Math.min(occurredAt, currentTime) : currentTime,
   };

@@ -11,7 +11,7 @@ import type { Coordinate, EpochMs } from '@pipit/domain/types/common';
 
 const MAX_SMS_LENGTH = 160;
 /** Two names of this length fit in the longest text. */
-const SHORT_NAME_LENGTH = 16;
+const SHORT_NAME_LENGTH = 15;
 const ELLIPSIS = '...';
 
 export interface SmsPosition extends Coordinate {
@@ -53,17 +53,19 @@ function shortenName(name: string): string {
   return name.slice(0, firstOmitted?.index).trimEnd() + ELLIPSIS;
 }
 
-/** Formats time as `10 March, 08:30`. */
+/** Formats time as `10 March, 08:30`. UTC is named, since it also replaces an unknown zone. */
 function formatLocalTime(time: EpochMs, timeZone: string): string {
   const date = new Date(time);
-  return [
-    date.toLocaleDateString('en-GB', {
-      timeZone,
-      day: 'numeric',
-      month: 'long',
-    }),
-    date.toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' }),
-  ].join(', ');
+  const day = date.toLocaleDateString('en-GB', {
+    timeZone,
+    day: 'numeric',
+    month: 'long',
+  });
+  const clockTime = date.toLocaleTimeString('en-GB', {
+    timeZone,
+    timeStyle: 'short',
+  });
+  return `${day}, ${clockTime}${timeZone === 'UTC' ? ' UTC' : ''}`;
 }
 
 function formatPosition(position: SmsPosition | null): string {

@@ -1,15 +1,19 @@
 import type { Guardianship } from '@pipit/domain/types/family';
+import type { Geofence } from '@pipit/domain/types/geofence';
 import type { User } from '@pipit/domain/types/user';
 import type { Watch } from '@pipit/domain/types/watch';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomInt, randomUUID } from 'node:crypto';
 import { provisionDevice } from '../../../functions/src/devices/provisionDevice';
+import { buildPendingWatch } from '../../../functions/src/pairing/pendingWatch';
 import type { Dependencies } from '../../../functions/src/runtime/dependencies';
 import {
   getCollection,
   getGuardianshipRef,
   getWatchRef,
 } from '../../../functions/src/runtime/references';
+import { buildPairingRequest } from './pairingRequest';
+import { INSIDE } from './reportItems';
 
 type FixtureDependencies = Pick<Dependencies, 'firestore' | 'getCurrentTime'>;
 export type BoundWatch = Awaited<ReturnType<typeof createBoundWatch>>;
@@ -86,7 +90,7 @@ export async function createBoundWatch(
   const watchRef = getCollection(firestore, 'watches').doc();
   await Promise.all([
     watchRef.set({
-      ...buildWatch(device.imei, getCurrentTime()),
+      ...buildBoundWatch(device.imei, getCurrentTime()),
       ...overrides,
     }),
     getCollection(firestore, 'devices')
@@ -101,35 +105,37 @@ export async function createBoundWatch(
   return { ...device, watchId: watchRef.id, watchRef, primaryId };
 }
 
-export function buildWatch(
+export function buildBoundWatch(
   imei: string,
   currentTime: number,
 ): Watch<Timestamp> {
-  return {
-    imei,
-    createdAt: Timestamp.fromMillis(currentTime),
+  const request = buildPairingRequest(imei, {
     nickname: 'Mia',
-    birthdate: null,
     simE164: '+15415550142',
-    photoUri: null,
-    avatarId: 'fox',
-    timeZone: 'America/Los_Angeles',
+  });
+  return {
+    ...buildPendingWatch(request, 'sam', currentTime),
     bindingState: 'bound',
     claimantId: null,
     claimantRelationship: null,
     confirmationCode: null,
     pairingExpiresAt: null,
-    unboundReason: null,
     online: true,
     lastSeenAt: Timestamp.fromMillis(currentTime),
     batteryPct: 80,
-    isCharging: false,
-    isOnWrist: true,
-    latestFix: null,
-    liveTrackingUntil: null,
-    locationIntervalMin: 5,
-    schoolMode: { enabled: false, ranges: [] },
-    allowedCallers: { enabled: false, callers: [] },
-    pendingSettings: [],
+  };
+}
+
+export function buildGeofence(currentTime: number): Geofence<Timestamp> {
+  return {
+    ownerId: 'sam',
+    name: 'School',
+    centerLat: INSIDE.lat,
+    centerLng: INSIDE.lng,
+    radiusM: 200,
+    trigger: 'both',
+    enabled: true,
+    insideState: 'unknown',
+    updatedAt: Timestamp.fromMillis(currentTime),
   };
 }

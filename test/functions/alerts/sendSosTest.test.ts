@@ -1,0 +1,107 @@
+import { MINUTE_MS } from '@pipit/domain/limits';
+import { sendSosTest } from '../../../functions/src/alerts/sendSosTest';
+import { confirmPushReceipt } from '../../../functions/src/notifications/confirmPushReceipt';
+import { captureLogs } from '../support/captureLogs';
+import { setUpDependencies } from '../support/dependencies';
+import { expectFailure } from '../support/expectFailure';
+import { buildInvocation } from '../support/invocation';
+import {
+  ALEX_PHONE,
+  CONTACT_PHONE,
+  SAM_PHONE,
+  setUpWatch,
+} from '../support/watchHarness';
+
+const dependencies = setUpDependencies();
+const watch = setUpWatch(dependencies);
+
+function sendTestAs(userId: string) {
+  return sendSosTest(
+    dependencies,
+    buildInvocation(userId, { watchId: watch.id }),
+  );
+}
+
+it('pushes a marked test to every guardian', async () => {
+  await sendTestAs('alex');
+
+  expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+  expect(watch.listPushesTo('sam')).toMatchObject([
+    { kind: 'sos_test', alertId: null, title: 'Test: SOS alerts for Mia' },
+  ]);
+});
+
+it('texts a marked test to every guardian and contact', async () => {
+  await watch.setEmergencyContacts(CONTACT_PHONE);
+
+  await sendTestAs('alex');
+
+  expect(watch.listTextedPhones()).toEqual([
+    SAM_PHONE,
+    ALEX_PHONE,
+    CONTACT_PHONE,
+  ]);
+  expect(dependencies.mailer.smsMessages[0].text).toMatch(
+    /^Pipit TEST, not an emergency\./,
+  );
+});
+
+it('reports the result per guardian and number', async () => {
+  captureLogs();
+  dependencies.mailer.beforeSend = async recipient => {
+    if (recipient === ALEX_PHONE) {
+      throw new Error('550 Unknown recipient');
+    }
+  };
+
+  const { sosTestId } = await sendTestAs('sam');
+  const [{ id: pushMessageId }] = watch.listPushesTo('sam');
+  await confirmPushReceipt(
+    dependencies,
+    buildInvocation('sam', { pushMessageId }),
+  );
+
+  expect(await watch.readDocument('sosTests', sosTestId)).toMatchObject({
+    guardianUserIds: ['alex', 'sam'],
+    receivedByUserIds: ['sam'],
+    smsDeliveries: {
+      [SAM_PHONE]: { status: 'sent' },
+      [ALEX_PHONE]: { status: 'failed' },
+    },
+  });
+});
+
+it('does not retry a failed text', async () => {
+  captureLogs();
+  dependencies.mailer.beforeSend = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('421 Service unavailable'));
+  await sendTestAs('sam');
+
+  await watch.processDeadlinesAfter(5 * MINUTE_MS);
+
+  expect(watch.listTextedPhones()).toEqual([ALEX_PHONE]);
+});
+
+it('raises no alert and starts no live tracking', async () => {
+  await sendTestAs('sam');
+
+  expect(await watch.readAlerts()).toEqual([]);
+  expect(await watch.readWatch()).toMatchObject({ liveTrackingUntil: null });
+});
+
+it('records an audit event', async () => {
+  await sendTestAs('alex');
+
+  expect(await watch.readCollection('auditEvents')).toMatchObject([
+    { type: 'sos_test_sent', actorId: 'alex' },
+  ]);
+});
+
+it('refuses the fourth test of a watch in an hour', async () => {
+  await sendTestAs('sam');
+  await sendTestAs('sam');
+  await sendTestAs('sam');
+
+  await expectFailure(sendTestAs('alex'), 'rate_limited');
+});

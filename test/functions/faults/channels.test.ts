@@ -1,0 +1,68 @@
+import { MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
+import { EventEmitter, once } from 'node:events';
+import { captureLogs } from '../support/captureLogs';
+import { setUpDependencies } from '../support/dependencies';
+import { ALEX_PHONE, SAM_PHONE, setUpWatch } from '../support/watchHarness';
+
+const dependencies = setUpDependencies();
+const watch = setUpWatch(dependencies);
+
+it.each([
+  ['mailer', 'pushSender'],
+  ['pushSender', 'mailer'],
+] as const)(
+  'while the %s hangs, calls the %s for every guardian',
+  async (hangingChannel, otherChannel) => {
+    const progress = new EventEmitter();
+    const otherChannelFinished = once(progress, 'finished');
+    let sendCount = 0;
+    dependencies[hangingChannel].beforeSend = async () => {
+      await otherChannelFinished;
+    };
+    dependencies[otherChannel].beforeSend = async () => {
+      sendCount += 1;
+      if (sendCount === 2) {
+        progress.emit('finished');
+      }
+    };
+    const logEntries = captureLogs();
+
+    await watch.sendEvent('sos');
+
+    // If one channel waited for the other, the hanging send would time out and be logged.
+    expect(logEntries).toEqual([]);
+    expect(sendCount).toBe(2);
+  },
+);
+
+describe('when the push sender throws', () => {
+  beforeEach(() => {
+    captureLogs();
+    dependencies.pushSender.beforeSend = () =>
+      Promise.reject(new Error('The push service is unavailable'));
+  });
+
+  it('still texts an SOS', async () => {
+    await watch.sendEvent('sos');
+
+    expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+  });
+
+  it('still sends the fallback of another alert after 60 s', async () => {
+    await watch.sendReport({ batteryPct: 10 });
+
+    await watch.processDeadlinesAfter(MINUTE_MS);
+
+    expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+  });
+
+  it('pushes once after the sender has recovered', async () => {
+    await watch.sendEvent('sos');
+
+    dependencies.pushSender.beforeSend = async () => {};
+    await watch.processDeadlinesAfter(30 * SECOND_MS);
+    await watch.processDeadlinesAfter(MINUTE_MS);
+
+    expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+  });
+});

@@ -1,0 +1,36 @@
+import { deleteGeofence } from '../../../functions/src/geofences/deleteGeofence';
+import { setUpDependencies } from '../support/dependencies';
+import { expectErrorCode } from '../support/expectFailure';
+import { buildInvocation } from '../support/invocation';
+import { setUpWatch } from '../support/watchHarness';
+
+const dependencies = setUpDependencies();
+const watch = setUpWatch(dependencies);
+
+function deleteAs(userId: string, geofenceId: string) {
+  return deleteGeofence(
+    dependencies,
+    buildInvocation(userId, { watchId: watch.id, geofenceId }),
+  );
+}
+
+it.each([
+  ['the primary guardian', 'sam'],
+  ['its owner', 'alex'],
+])('lets %s delete the geofence of a co-guardian', async (_role, userId) => {
+  const geofenceId = await watch.addGeofence({ ownerId: 'alex' });
+
+  await deleteAs(userId, geofenceId);
+
+  expect(await watch.readCollection('geofences')).toEqual([]);
+});
+
+it('refuses a co-guardian who is not the owner', async () => {
+  const geofenceId = await watch.addGeofence({ ownerId: 'sam' });
+
+  await expectErrorCode(deleteAs('alex', geofenceId), 'permission-denied');
+});
+
+it('succeeds for a geofence that is already deleted', async () => {
+  await expect(deleteAs('alex', 'deleted')).resolves.toBeUndefined();
+});
