@@ -34,6 +34,28 @@ const BARRELS = ['lucide-react-native', 'date-fns'].map(name => ({
   message: 'Import the single module: Metro does not tree-shake.',
 }));
 
+// The lib of tsconfig.json rejects the other APIs that Hermes lacks, such as toSorted.
+const UNSUPPORTED_INTL_PROPERTIES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map(property => ({
+    object: 'Intl',
+    property,
+    message: 'Hermes does not implement it.',
+  })),
+  {
+    property: 'formatToParts',
+    message: 'On iOS, Hermes aborts or mislabels the parts.',
+  },
+];
+
 function restrictLayers(...directories) {
   return {
     group: directories.map(directory => `**/${directory}/**`),
@@ -74,6 +96,12 @@ module.exports = {
     {
       files: ['src/**', 'domain/**', 'functions/**'],
       rules: { 'no-console': 'error' },
+    },
+    {
+      files: ['src/**', 'domain/**'],
+      rules: {
+        'no-restricted-properties': ['error', ...UNSUPPORTED_INTL_PROPERTIES],
+      },
     },
     {
       files: ['test/**'],
