@@ -1,5 +1,4 @@
 <resources>
     <color name="backdrop">#171321</color>
     <color name="accent">#FF8FB8</color>
-    <bool name="is_light_theme">false</bool>
 </resources>

@@ -3,5 +3,4 @@
     <color name="accent">#C72F73</color>
     <color name="sos">#C81E1E</color>
     <color name="sos_ring">#26FFFFFF</color>
-    <bool name="is_light_theme">true</bool>
 </resources>
