@@ -83,7 +83,8 @@ export function useAlertFeed(filter: AlertFilter): AlertFeedResult {
     },
     { isErrorInline: true },
   );
-  const needsPage = cursor !== undefined && alerts.length < requestedCount;
+  const needsPage =
+    hasFirstPages && cursor !== undefined && alerts.length < requestedCount;
   const canFetchPage = isConnected && paging.errorMessage === undefined;
   const fetchPage = useEffectEvent(paging.run);
 

@@ -23,7 +23,8 @@ export function AlertLoader({
   renderAlert,
 }: AlertLoaderProps): ReactNode {
   const { data: alert, status, resubscribe } = useAlert(watchId, alertId);
-  useMarkAlertsRead(({ id }) => id === alertId);
+  // Until the server has answered, the store may lack other unread alerts.
+  useMarkAlertsRead(({ id }) => status === 'ready' && id === alertId);
   if (alert) {
     return renderAlert(alert);
   }
