@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { SchoolModeBanner } from '../../components/SchoolModeBanner';
+import { Screen } from '../../components/Screen';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useVoiceRecording } from '../../hooks/messages/useVoiceRecording';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/tokens';
+import { Composer } from './Composer';
+import { MessagesHeader } from './MessagesHeader';
+import { MessageThread } from './MessageThread';
+
+export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
+  const { watchId } = route.params;
+  const recording = useVoiceRecording(watchId);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <Screen header={<MessagesHeader watchId={watchId} />} isScrollable={false}>
+      {/* On a small phone, the banners would push the composer under the keyboard. */}
+      {!isKeyboardVisible && (
+        <View style={styles.banners}>
+          <ConnectionBanner message="We’ll send your messages when you’re back." />
+          <SchoolModeBanner
+            watchId={watchId}
+            message="The watch holds messages until it ends."
+          />
+        </View>
+      )}
+      <MessageThread watchId={watchId} isRecording={recording.isRecording} />
+      <Composer watchId={watchId} recording={recording} />
+      <UnsavedChangesGuard hasChanges={recording.isRecording} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: {
+    paddingHorizontal: spacing.screen,
+    paddingVertical: 2,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,90 @@
+import { getDayRange } from '@pipit/domain/track/dayRange';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAdapters } from '../../contexts/DependenciesContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { formatDay } from '../../format/time';
+import type { DaySelection } from '../../hooks/track/useDaySelection';
+import { radii } from '../../theme/tokens';
+
+export function DayPicker({
+  selectedDay,
+  firstDay,
+  today,
+  selectDay,
+}: DaySelection): ReactNode {
+  const styles = useStyles();
+  const { DateTimePicker } = useAdapters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dayLabel = formatDay(selectedDay, today);
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous day"
+        variant="plain"
+        isDisabled={selectedDay <= firstDay}
+        onPress={() => selectDay(selectedDay, -1)}
+      />
+      <Touchable
+        aria-label={`Choose a day, ${dayLabel}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.day}
+      >
+        <Icon glyph={Calendar} size={18} color="primary" />
+        <Text variant="bodyStrong" isCentered style={styles.label}>
+          {dayLabel}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={ChevronRight}
+        label="Next day"
+        variant="plain"
+        isDisabled={selectedDay >= today}
+        onPress={() => selectDay(selectedDay, 1)}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title="Choose a day"
+          value={new Date(selectedDay)}
+          minimumDate={new Date(firstDay)}
+          maximumDate={new Date(getDayRange(today).endTime - 1)}
+          onCancel={() => setIsPickerOpen(false)}
+          onConfirm={date => {
+            setIsPickerOpen(false);
+            selectDay(date.getTime());
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  bar: {
+    flex: 1,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.raisedBorder,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  day: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  label: { flexShrink: 1 },
+}));
