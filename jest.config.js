@@ -24,7 +24,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
     transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@notifee|lucide-react-native|uuid|immer|react-redux|@reduxjs))',
+      'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@notifee|lucide-react-native|(.*/)?uuid|immer|react-redux|@reduxjs))',
     ],
   };
 }

@@ -46,6 +46,16 @@ body {
   flex-direction: column;
 }
 
+/* A page cannot set env(safe-area-inset-*), so this pads the element that SafeAreaProvider measures them with. */
+body > [style*='safe-area-inset-top'] {
+  padding: 50px 0 30px !important;
+}
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* A phone draws no focus ring. */
 :focus:not(.panel button, .panel a) {
   outline: none;

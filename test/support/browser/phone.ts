@@ -5,7 +5,7 @@ import { allowConsoleMessage } from './pageProblems';
 
 /** What Chromium and Firestore log when a request fails in airplane mode. */
 const NETWORK_ERROR_PATTERN =
-  /airplane-mode|cleardot\.gif|transport errored|Connection failed|Could not reach Cloud Firestore backend/;
+  /airplane-mode|cleardot\.gif|transport errored|"code":"unavailable"|Could not reach Cloud Firestore backend/;
 
 /** Returns dialedNumbers, sharedTexts, notifications and settingsOpenCount. */
 export function getPhoneState(page: Page) {
