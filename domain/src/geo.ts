@@ -53,3 +53,17 @@ export function getCircleRegion(center: Coordinate, radiusM: number): Region {
 export function formatMapLink({ lat, lng }: Coordinate): string {
   return `https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
 }
+
+/** Returns the point at fraction (0 to 1) of the segment, in the shorter direction around the antimeridian. */
+export function interpolateCoordinate(
+  from: Coordinate,
+  to: Coordinate,
+  fraction: number,
+): Coordinate {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lng: normalizeLongitude(
+      from.lng + normalizeLongitude(to.lng - from.lng) * fraction,
+    ),
+  };
+}

@@ -1,3 +1,4 @@
+import type { PairingCredentials } from '@pipit/domain/pairingUri';
 import type { Coordinate } from '@pipit/domain/types/common';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -14,11 +15,10 @@ export type TabParamList = {
 export type RootStackParamList = {
   Welcome: undefined;
   SignInCode: { email: string };
-  FirstName: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** The params come from a pipit://pair link. */
-  PairWatch: { imei: string; token: string } | undefined;
+  PairWatch: PairingCredentials | undefined;
   /** claimId is the id of the pending watch document. */
   PairingProgress: { claimId: string };
   PhoneNumber: undefined;

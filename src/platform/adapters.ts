@@ -66,6 +66,8 @@ export interface Place extends Coordinate {
 }
 
 export interface PlaceSearch {
+  /** The data's credit, shown under the results. */
+  attribution: string;
   searchPlaces(query: string): Promise<Place[]>;
 }
 

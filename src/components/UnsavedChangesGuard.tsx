@@ -1,0 +1,40 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useState, type ReactNode } from 'react';
+import { ConfirmDialog } from './ConfirmDialog';
+
+/**
+ * Asks before its screen is closed while hasChanges is true. To close the
+ * screen after a save, render hasChanges as false first: see useGoBackWhen.
+ */
+export function UnsavedChangesGuard({
+  hasChanges,
+}: {
+  hasChanges: boolean;
+}): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    blockedAction && (
+      <ConfirmDialog
+        icon={PencilOff}
+        title="Discard your changes?"
+        message="What you’ve entered here hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

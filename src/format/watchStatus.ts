@@ -1,0 +1,159 @@
+import { getDistanceM } from '@pipit/domain/geo';
+import {
+  findContainingGeofence,
+  getGeofenceCenter,
+} from '@pipit/domain/geofence';
+import {
+  MAX_TRACK_ACCURACY_M,
+  MINUTE_MS,
+  OFFLINE_TIMEOUT_MS,
+} from '@pipit/domain/limits';
+import type { EpochMs } from '@pipit/domain/types/common';
+import type { LocationFix } from '@pipit/domain/types/fix';
+import type { Geofence } from '@pipit/domain/types/geofence';
+import type { Watch } from '@pipit/domain/types/watch';
+import { formatDistance } from './numbers';
+import { capitalizeText } from './text';
+import { formatAge, formatTimeWithDay } from './time';
+
+const FIX_GRACE_PERIOD_MS = 5 * MINUTE_MS;
+
+type MeasuredPosition = Pick<LocationFix, 'lat' | 'lng' | 'accuracyM'>;
+
+export interface WatchStatus {
+  isOnline: boolean;
+  /** False when latestFix is missing or stale, or the watch is offline or off the wrist. */
+  isPositionCurrent: boolean;
+  /** "Mia is at School" */
+  headline: string;
+  /** "Since 8:12 AM · updated 1 min ago" */
+  detail: string;
+  /** "At School · 1 min ago" */
+  summary: string;
+}
+
+/** Checks lastSeenAt too, because `online` in the offline copy can be outdated. */
+export function isWatchOnline(
+  { online, lastSeenAt }: Watch,
+  currentTime: EpochMs,
+): boolean {
+  return (
+    online &&
+    lastSeenAt !== null &&
+    currentTime - lastSeenAt < OFFLINE_TIMEOUT_MS
+  );
+}
+
+export function isFixCoarse({ accuracyM }: MeasuredPosition): boolean {
+  return accuracyM > MAX_TRACK_ACCURACY_M;
+}
+
+/** Returns "at School", "near School" or "350 m from Home"; null when geofences is empty. */
+export function describePosition(
+  position: MeasuredPosition,
+  geofences: readonly Geofence[],
+): string | null {
+  const containingGeofence = findContainingGeofence(geofences, position);
+  if (containingGeofence && !isFixCoarse(position)) {
+    return `at ${containingGeofence.name}`;
+  }
+  const [nearest] = geofences
+    .map(geofence => ({
+      ...geofence,
+      distanceM: getDistanceM(getGeofenceCenter(geofence), position),
+    }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+  if (!nearest) {
+    return null;
+  }
+  if (nearest.distanceM <= nearest.radiusM + position.accuracyM) {
+    return `near ${nearest.name}`;
+  }
+  const distance = formatDistance(Math.round(nearest.distanceM / 10) * 10);
+  return `${isFixCoarse(position) ? 'about ' : ''}${distance} from ${nearest.name}`;
+}
+
+function isFixStale(
+  fix: LocationFix,
+  watch: Watch,
+  currentTime: EpochMs,
+): boolean {
+  const maxAgeMs = Math.min(
+    watch.locationIntervalMin * MINUTE_MS + FIX_GRACE_PERIOD_MS,
+    OFFLINE_TIMEOUT_MS,
+  );
+  return currentTime - fix.recordedAt > maxAgeMs;
+}
+
+function joinParts(...parts: (string | null | undefined | false)[]): string {
+  return capitalizeText(parts.filter(Boolean).join(' · '));
+}
+
+function formatArrival(
+  fix: LocationFix,
+  geofences: readonly Geofence[],
+  currentTime: EpochMs,
+): string | null {
+  const geofence = findContainingGeofence(geofences, fix);
+  return geofence?.insideState === 'inside' && geofence.crossedAt
+    ? `since ${formatTimeWithDay(geofence.crossedAt, currentTime)}`
+    : null;
+}
+
+/** isReachable is false when the phone cannot receive updates or the watch has not answered a command. */
+export function describeWatchStatus(
+  watch: Watch,
+  allGeofences: readonly Geofence[],
+  currentTime: EpochMs,
+  isReachable: boolean,
+): WatchStatus {
+  const { nickname, latestFix, lastSeenAt, isOnWrist } = watch;
+  const isOnline = isWatchOnline(watch, currentTime);
+
+  if (!latestFix) {
+    const lastSeen =
+      lastSeenAt !== null && `seen ${formatAge(lastSeenAt, currentTime)}`;
+    return {
+      isOnline,
+      isPositionCurrent: false,
+      headline: `No position for ${nickname} yet`,
+      detail: joinParts(isOnline ? 'online' : 'offline', lastSeen),
+      summary: joinParts(isOnline ? 'no position yet' : 'offline', lastSeen),
+    };
+  }
+
+  const geofences = allGeofences.filter(geofence => geofence.enabled);
+  const position = describePosition(latestFix, geofences);
+
+  if (
+    isReachable &&
+    isOnline &&
+    isOnWrist &&
+    !isFixStale(latestFix, watch, currentTime)
+  ) {
+    const age = formatAge(latestFix.recordedAt, currentTime);
+    return {
+      isOnline,
+      isPositionCurrent: true,
+      headline: position
+        ? `${nickname} is ${position}`
+        : `${nickname} is ${isFixCoarse(latestFix) ? 'in this area' : 'here'}`,
+      detail: joinParts(
+        formatArrival(latestFix, geofences, currentTime),
+        `updated ${age}`,
+      ),
+      summary: joinParts(position ?? 'online', age),
+    };
+  }
+
+  const asOf = `as of ${formatTimeWithDay(latestFix.recordedAt, currentTime)}`;
+  const cause = isOnline ? !isOnWrist && 'taken off' : 'offline';
+  const subject = isOnWrist ? nickname : `${nickname}’s watch`;
+  return {
+    isOnline,
+    isPositionCurrent: false,
+    headline: `${subject} was ${position ?? 'last seen here'}`,
+    detail: joinParts(cause, asOf),
+    summary: joinParts(cause || (position && `was ${position}`), asOf),
+  };
+}
