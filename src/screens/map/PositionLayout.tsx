@@ -1,0 +1,83 @@
+import type { LocationFix } from '@pipit/domain/types/fix';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackButton, HeaderRow } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { GeofenceOutline } from '../../components/map/GeofenceOutline';
+import { MapScreen } from '../../components/map/MapScreen';
+import { PositionOverlay } from '../../components/map/PositionOverlay';
+import { formatFixQuality } from '../../format/position';
+import { isFixCoarse, type WatchStatus } from '../../format/watchStatus';
+import { useFollowedRegion } from '../../hooks/map/useFollowedRegion';
+import { usePositionRegion } from '../../hooks/map/usePositionRegion';
+import { useSharePosition } from '../../hooks/useSharePosition';
+import { useGeofences } from '../../hooks/useWatch';
+
+const MIN_VISIBLE_RADIUS_M = 330;
+
+interface PositionLayoutProps {
+  watchId: string;
+  fix: LocationFix;
+  status: WatchStatus;
+  refreshButton: ReactNode;
+  panel: ReactNode;
+}
+
+export function PositionLayout({
+  watchId,
+  fix,
+  status,
+  refreshButton,
+  panel,
+}: PositionLayoutProps): ReactNode {
+  const geofences = useGeofences(watchId).filter(geofence => geofence.enabled);
+  const { region, stopFollowing, resumeFollowing } = useFollowedRegion(
+    usePositionRegion(fix, geofences, MIN_VISIBLE_RADIUS_M),
+  );
+  const sharePosition = useSharePosition(watchId);
+  return (
+    <MapScreen
+      description={`Map. ${status.headline}. ${formatFixQuality(fix)}`}
+      region={region}
+      onPanStart={stopFollowing}
+      floatingAction={refreshButton}
+      panel={panel}
+      header={
+        <HeaderRow>
+          <BackButton />
+          <View style={styles.spacer} />
+          <IconButton
+            icon={Share}
+            label="Share position"
+            onPress={() => sharePosition(fix)}
+          />
+          <IconButton
+            icon={LocateFixed}
+            label="Center the map"
+            onPress={resumeFollowing}
+          />
+        </HeaderRow>
+      }
+    >
+      {/* A coarse fix zooms the map out so far that the labels would overlap. */}
+      {geofences.map(geofence => (
+        <GeofenceOutline
+          key={geofence.id}
+          geofence={geofence}
+          hasLabel={!isFixCoarse(fix)}
+        />
+      ))}
+      <PositionOverlay
+        watchId={watchId}
+        position={fix}
+        variant={status.isPositionCurrent ? 'current' : 'stale'}
+      />
+    </MapScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  spacer: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { radii, spacing } from '../../theme/tokens';
+
+interface RefreshButtonProps {
+  isPending: boolean;
+  onPress: () => void;
+}
+
+export function RefreshButton({
+  isPending,
+  onPress,
+}: RefreshButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label="Refresh location"
+      aria-busy={isPending}
+      disabled={isPending}
+      onPress={onPress}
+      style={useStyles().button}
+    >
+      {isPending ? <Spinner /> : <Icon glyph={RefreshCw} color="primary" />}
+      <Text variant="bodyStrong" color="primary">
+        {isPending ? 'Locating…' : 'Refresh location'}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  button: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.raisedBorder,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+}));

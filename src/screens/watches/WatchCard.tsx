@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WatchAvatar } from '../../components/Avatar';
+import { BatteryBadge } from '../../components/BatteryBadge';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatSpokenBattery } from '../../format/battery';
+import { useIsWatchLoaded, useWatch } from '../../hooks/useWatch';
+import { useWatchStatus } from '../../hooks/useWatchStatus';
+import { spacing } from '../../theme/tokens';
+import { WatchCardSkeleton } from './WatchCardSkeleton';
+import { WatchThumbnail } from './WatchThumbnail';
+
+interface WatchCardProps {
+  watchId: string;
+}
+
+export const WatchCard = memo(({ watchId }: WatchCardProps): ReactNode =>
+  useIsWatchLoaded(watchId) ? (
+    <LoadedWatchCard watchId={watchId} />
+  ) : (
+    <WatchCardSkeleton />
+  ),
+);
+
+function LoadedWatchCard({ watchId }: WatchCardProps): ReactNode {
+  const navigation = useNavigation();
+  const watch = useWatch(watchId);
+  const { isOnline, summary } = useWatchStatus(watchId);
+  return (
+    <Touchable
+      aria-label={[watch.nickname, summary, formatSpokenBattery(watch)].join(
+        ', ',
+      )}
+      onPress={() => navigation.navigate('MapHome', { watchId })}
+    >
+      <Card isPadded={false}>
+        {watch.latestFix && (
+          <WatchThumbnail
+            watchId={watchId}
+            fix={watch.latestFix}
+            description={summary}
+          />
+        )}
+        <View style={styles.row}>
+          <WatchAvatar watchId={watchId} isOnline={isOnline} />
+          <View style={styles.text}>
+            <Text variant="heading" numberOfLines={2}>
+              {watch.nickname}
+            </Text>
+            <Text variant="secondary" color="textSecondary">
+              {summary}
+            </Text>
+          </View>
+          <BatteryBadge watch={watch} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});
