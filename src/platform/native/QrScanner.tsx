@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -27,21 +27,23 @@ export function QrScanner({
     },
   });
 
+  const reportMissingDevice = useEffectEvent(() =>
+    onError(
+      new Error(
+        `No back camera found within ${DEVICE_DISCOVERY_TIMEOUT_MS} ms`,
+      ),
+    ),
+  );
+
   useEffect(() => {
-    if (device) {
-      return;
+    if (!device) {
+      const timer = setTimeout(
+        () => reportMissingDevice(),
+        DEVICE_DISCOVERY_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
     }
-    const timer = setTimeout(
-      () =>
-        onError(
-          new Error(
-            `No back camera found within ${DEVICE_DISCOVERY_TIMEOUT_MS} ms`,
-          ),
-        ),
-      DEVICE_DISCOVERY_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [device, onError]);
+  }, [device]);
 
   return device ? (
     <Camera
