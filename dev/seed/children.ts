@@ -34,6 +34,7 @@ const MIA: SeedChild = {
       '16:35': 'home',
     },
     weekend: { '10:15': 'library', '11:20': 'park', '12:40': 'home' },
+    dischargePctPerHour: 3.2,
   },
   incidents: [
     {
@@ -83,13 +84,14 @@ const LEO: SeedChild = {
     avatarId: 'bear',
   },
   routine: {
-    schoolDay: { '07:52': 'school', '15:00': 'park', '16:40': 'home' },
+    schoolDay: { '07:52': 'school', '15:00': 'pool', '16:40': 'home' },
     weekend: {
       '09:40': 'pool',
       '11:10': 'home',
       '15:30': 'park',
       '16:50': 'home',
     },
+    dischargePctPerHour: 6.5,
   },
   incidents: [
     {
@@ -109,7 +111,7 @@ const LEO: SeedChild = {
       daysAgo: 2,
       time: '16:21',
       sender: CO_GUARDIAN,
-      text: 'Stay by the swings. I’m on my way.',
+      text: 'Stay where you are. I’m on my way.',
     },
     {
       daysAgo: 1,

@@ -18,7 +18,6 @@ const DRIFT_DEGREES = 0.00003;
 const MAX_DELAY_MIN = 7;
 const UNPLUG_TIME = '07:00';
 const PLUG_IN_TIME = '20:00';
-const DISCHARGE_PCT_PER_HOUR = 6;
 
 /** The destination of each walk, keyed by its departure time (HH:mm). */
 type Itinerary = Record<string, LandmarkId>;
@@ -26,6 +25,7 @@ type Itinerary = Record<string, LandmarkId>;
 export interface Routine {
   schoolDay: Itinerary;
   weekend: Itinerary;
+  dischargePctPerHour: number;
 }
 
 export type Sample = { time: EpochMs } & Pick<
@@ -92,7 +92,9 @@ export function simulateDay(routine: Routine, day: Date): Sample[] {
         time,
         position: addDrift(route[0], minuteIndex),
         steps,
-        batteryPct: Math.round(100 - DISCHARGE_PCT_PER_HOUR * dischargeHours),
+        batteryPct: Math.round(
+          100 - routine.dischargePctPerHour * dischargeHours,
+        ),
         isCharging,
         destinationId: isWalking ? destinationId : null,
       });

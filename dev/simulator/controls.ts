@@ -1,3 +1,4 @@
+import type { ReportedEvent } from '@pipit/domain/types/watchApi';
 import { isCallerAllowed } from './configRules';
 import type { LocationTracker } from './locationTracker';
 import { createEvent, createVoiceMessage } from './reportItems';
@@ -8,6 +9,10 @@ import {
   type WatchControls,
   type WatchState,
 } from './watchState';
+
+function createWristEvent({ isOnWrist }: WatchState): ReportedEvent {
+  return createEvent(isOnWrist ? 'wrist_attached' : 'wrist_removed');
+}
 
 export function recordCall(
   state: WatchState,
@@ -52,7 +57,10 @@ export function createControls(
     setPower(isPoweredOn) {
       if (isPoweredOn) {
         state.isPoweredOn = true;
-        queueReport({ fixes: [recordFix()] });
+        queueReport({
+          events: [createWristEvent(state)],
+          fixes: [recordFix()],
+        });
       } else {
         queueReport({ events: [createEvent('power_off')] });
         state.isPoweredOn = false;
@@ -65,9 +73,7 @@ export function createControls(
     },
     setOnWrist(isOnWrist) {
       state.isOnWrist = isOnWrist;
-      queueReport({
-        events: [createEvent(isOnWrist ? 'wrist_attached' : 'wrist_removed')],
-      });
+      queueReport({ events: [createWristEvent(state)] });
     },
     setCharging(isCharging) {
       state.isCharging = isCharging;

@@ -4,13 +4,16 @@ import type { ReportedFix } from '@pipit/domain/types/watchApi';
 import { isSameDay } from 'date-fns/isSameDay';
 import { TOWN, type LandmarkId } from '../town/coordinates';
 import { advanceAlongRoute, planRoute } from '../town/routes';
-import { getFixIntervalMs } from './configRules';
+import { getFixIntervalMs, isLiveTracking } from './configRules';
 import { measureFix, STEP_LENGTH_M } from './positioning';
 import type { WatchState } from './watchState';
 
 // A walk is accelerated and reported often, so that crossing the town takes about a minute.
 const WALK_SPEED_M_PER_S = 20;
 const WALK_FIX_INTERVAL_MS = 2 * SECOND_MS;
+/** About 12 m. */
+const PACING_STEP_DEGREES = 0.00012;
+const PACING_TURN_RADIANS = Math.PI / 4;
 
 export interface LocationTracker {
   recordFix(): ReportedFix;
@@ -23,9 +26,23 @@ export function createLocationTracker(state: WatchState): LocationTracker {
   let route: Coordinate[] = [];
   let lastFixTime = Date.now();
   let lastFixPosition = state.position;
+  let headingRadians = 0;
+
+  /** Moves a child who is not on a walk around a small octagon, so that live tracking shows movement. */
+  function advancePacing(): void {
+    headingRadians += PACING_TURN_RADIANS;
+    state.position = {
+      lat: state.position.lat + PACING_STEP_DEGREES * Math.cos(headingRadians),
+      lng: state.position.lng + PACING_STEP_DEGREES * Math.sin(headingRadians),
+    };
+  }
 
   return {
     recordFix() {
+      const isLive = state.config && isLiveTracking(state.config, Date.now());
+      if (isLive && state.position === lastFixPosition) {
+        advancePacing();
+      }
       if (!isSameDay(lastFixTime, Date.now())) {
         state.steps = 0;
       }
