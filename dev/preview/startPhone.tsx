@@ -17,6 +17,7 @@ import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { Panel } from './panel/Panel';
 import { PanelDrawer } from './panel/PanelDrawer';
 import { enforceAirplaneMode } from './phone/airplaneMode';
+import { disableFocusScrolling } from './phone/disableFocusScrolling';
 import { getPhoneState, updatePhoneSettings } from './phone/phoneStore';
 import { SystemOverlay } from './phone/SystemOverlay';
 
@@ -26,6 +27,7 @@ const environment =
 /** Renders the app into rootElement, and the panel beside the phone frame or in a drawer. */
 export function startPhone(rootElement: HTMLElement): void {
   enforceAirplaneMode();
+  disableFocusScrolling();
   const app = initializeApp(getFirebaseOptions(environment));
   const backend = connectToEmulators(
     createBackend(app, browserLocalPersistence),
