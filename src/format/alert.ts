@@ -5,8 +5,9 @@ import {
   OFFLINE_TIMEOUT_MS,
 } from '@pipit/domain/limits';
 import type { Alert } from '@pipit/domain/types/alert';
+import type { EpochMs } from '@pipit/domain/types/common';
 import { formatFixQuality } from './position';
-import { formatDuration, formatTime } from './time';
+import { formatDay, formatDuration, formatTime } from './time';
 
 /** Returns the second line of an alert's row: "14% left". */
 export function formatAlertSummary(alert: Alert): string {
@@ -26,6 +27,17 @@ export function formatAlertSummary(alert: Alert): string {
   }
   const position = getAlertPosition(alert);
   return position ? formatFixQuality(position) : 'No position';
+}
+
+/** "Today at 8:42 AM", followed by " · expected by 8:30 AM" for the arrival types. */
+export function formatAlertTime(
+  { occurredAt, expectedAt }: Alert,
+  currentTime: EpochMs,
+): string {
+  const time = occurredAt === expectedAt ? '' : ` at ${formatTime(occurredAt)}`;
+  const expectation =
+    expectedAt === null ? '' : ` · expected by ${formatTime(expectedAt)}`;
+  return `${formatDay(occurredAt, currentTime)}${time}${expectation}`;
 }
 
 function explainWatchOff(
@@ -54,9 +66,9 @@ export function explainAlert(alert: Alert, nickname: string): string | null {
     case 'watch_off':
       return explainWatchOff(alert, nickname);
     case 'arrival_missed':
-      return `The watch was outside the fence at that time. We’ll tell you when ${nickname} gets there.`;
+      return `The last position was outside the fence. We’ll tell you when ${nickname} gets there.`;
     case 'arrival_unconfirmed':
-      return `The watch was offline, off the wrist or not sure enough of its position. ${nickname} may well be there.`;
+      return `The watch was offline, off the wrist or unsure of its position. ${nickname} may be there.`;
     default:
       return null;
   }

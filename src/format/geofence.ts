@@ -64,7 +64,7 @@ export function getActivePauseDate(
   return pausedUntil !== null && pausedUntil >= today ? pausedUntil : null;
 }
 
-/** "By 8:30 AM · Mon–Fri" or, while paused, "By 8:30 AM · after Jan 15" */
+/** "by 8:30 AM · Mon–Fri" or, while paused, "by 8:30 AM · after Jan 15" */
 export function formatExpectedArrival(
   arrival: ExpectedArrival,
   currentTime: EpochMs,
@@ -73,5 +73,5 @@ export function formatExpectedArrival(
   const days = pauseDate
     ? `after ${formatShortDate(parseIsoDate(pauseDate))}`
     : formatWeekdays(arrival.weekdays);
-  return `By ${formatMinuteOfDay(arrival.minuteOfDay)} · ${days}`;
+  return `by ${formatMinuteOfDay(arrival.minuteOfDay)} · ${days}`;
 }

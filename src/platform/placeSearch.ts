@@ -1,7 +1,7 @@
 import type { Place, PlaceSearch } from './adapters';
 import { splitSearchWords } from './searchText';
 
-const MAX_RESULT_COUNT = 8;
+const MAX_RESULT_COUNT = 5;
 
 interface PlaceWords {
   nameWords: string[];

@@ -1,6 +1,10 @@
 import type { WatchAlert } from '@pipit/domain/alertFeed';
 import type { EpochMs } from '@pipit/domain/types/common';
-import { useIsFocused } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { markAlertsRead } from '../../services/alertService';
 import { requestWithRetry } from '../../services/retry';
@@ -15,14 +19,18 @@ export function useAlertsReadAt(): EpochMs {
   return useAppSelector(state => state.account.profile?.alertsReadAt ?? 0);
 }
 
-/** Returns alertsReadAt as of the moment the screen gained focus, so that unread marks last for the visit. */
-export function useAlertsReadAtOnFocus(): EpochMs {
+/** Returns alertsReadAt as it was when the caller's tab was selected, so that unread marks last for the visit. */
+export function useAlertsReadAtBeforeVisit(): EpochMs {
   const readAt = useAlertsReadAt();
-  const [readAtOnFocus, setReadAtOnFocus] = useState(readAt);
-  if (!useIsFocused() && readAtOnFocus !== readAt) {
-    setReadAtOnFocus(readAt);
+  const { key } = useRoute();
+  const isTabSelected = useNavigationState(
+    ({ routes, index }) => routes[index].key === key,
+  );
+  const [readAtBeforeVisit, setReadAtBeforeVisit] = useState(readAt);
+  if (!isTabSelected && readAtBeforeVisit !== readAt) {
+    setReadAtBeforeVisit(readAt);
   }
-  return readAtOnFocus;
+  return readAtBeforeVisit;
 }
 
 export function useUnreadAlerts(): WatchAlert[] {

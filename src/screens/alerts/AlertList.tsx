@@ -37,6 +37,7 @@ export function AlertList({
   const currentTime = useCurrentTime();
   const feed = useAlertFeed(filter);
   const { alerts } = feed;
+  const showsErrorState = alerts.length === 0 && feed.status === 'error';
   const isFiltered = Boolean(filter.types ?? filter.watchId);
   useMarkAlertsRead(alert => matchesAlertFilter(alert, filter));
 
@@ -52,7 +53,7 @@ export function AlertList({
       ListHeaderComponent={
         <View style={styles.header}>
           <OpenSosCards />
-          <ConnectionBanner />
+          {!showsErrorState && <ConnectionBanner />}
           {/* Adds a gap only when something precedes it. */}
           <View />
         </View>

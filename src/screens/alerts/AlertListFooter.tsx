@@ -34,7 +34,7 @@ function EmptyAlertList({
     <EmptyState
       image={image}
       title="No matching alerts"
-      message={`Nothing like this happened in the last ${HISTORY_RETENTION_DAYS} days.`}
+      message={`There were none in the last ${HISTORY_RETENTION_DAYS} days.`}
     >
       <Button
         label="Show all alerts"

@@ -2,7 +2,6 @@ import type { WatchAlert } from '@pipit/domain/alertFeed';
 import { getAlertPosition } from '@pipit/domain/alertPosition';
 import { formatAlertTitle } from '@pipit/domain/alertText';
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -17,10 +16,9 @@ import { MapPanel } from '../../components/map/MapScreen';
 import { Text } from '../../components/Text';
 import {
   explainAlert,
-  formatAlertSummary,
+  formatAlertTime,
   formatPositionOffset,
 } from '../../format/alert';
-import { formatDay, formatTime } from '../../format/time';
 import { useCallWatch } from '../../hooks/useCallWatch';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useWatch } from '../../hooks/useWatch';
@@ -28,10 +26,10 @@ import { spacing } from '../../theme/tokens';
 import { getAlertAppearance } from './alertAppearance';
 import { DelayBanner } from './DelayBanner';
 
-const LONG_TITLE_LENGTH = 26;
+const LONG_TITLE_LENGTH = 25;
 
 export function AlertPanel({ alert }: { alert: WatchAlert }): ReactNode {
-  const { watchId, occurredAt, batteryPct } = alert;
+  const { watchId, batteryPct } = alert;
   const navigation = useNavigation();
   const watch = useWatch(watchId);
   const callWatch = useCallWatch(watchId);
@@ -71,16 +69,13 @@ export function AlertPanel({ alert }: { alert: WatchAlert }): ReactNode {
             {title}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {formatDay(occurredAt, currentTime)} at {formatTime(occurredAt)}
+            {formatAlertTime(alert, currentTime)}
           </Text>
         </View>
       </View>
       <View style={styles.wrappingRow}>
         {position && <FixQualityBadge fix={position} />}
         <BatteryBadge watch={{ ...watch, batteryPct, isCharging: false }} />
-        {alert.expectedAt !== null && (
-          <Badge icon={Clock} label={formatAlertSummary(alert)} />
-        )}
         {positionOffset && <Badge icon={MapPin} label={positionOffset} />}
       </View>
       {explanation && <Text color="textSecondary">{explanation}</Text>}
@@ -94,5 +89,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

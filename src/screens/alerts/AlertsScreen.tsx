@@ -3,13 +3,13 @@ import { LargeHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import type { AlertFilter } from '../../hooks/alerts/useAlertFeed';
 import { useAlertEntries } from '../../hooks/alerts/useStoredAlerts';
-import { useAlertsReadAtOnFocus } from '../../hooks/alerts/useUnreadAlerts';
+import { useAlertsReadAtBeforeVisit } from '../../hooks/alerts/useUnreadAlerts';
 import { AlertList } from './AlertList';
 import { AlertTypeFilter } from './AlertTypeFilter';
 import { ChildFilter } from './ChildFilter';
 
 export function AlertsScreen(): ReactNode {
-  const readAt = useAlertsReadAtOnFocus();
+  const readAt = useAlertsReadAtBeforeVisit();
   const watchIds = useAlertEntries().map(({ watchId }) => watchId);
   const [filter, setFilter] = useState<AlertFilter>({});
   const hasChildFilter = watchIds.length > 1;

@@ -16,7 +16,7 @@ import { formatAge, formatTimeWithDay } from '../../format/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useSharePosition } from '../../hooks/useSharePosition';
 import { useNickname } from '../../hooks/useWatch';
-import { radii, spacing } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { SosRings } from './SosRings';
 
 const LONG_TITLE_LENGTH = 24;
@@ -71,13 +71,16 @@ export function SosBanner({
         <SosRings ringWidth={isCompact ? 3 : 9} isPulsing={isOpen && isFocused}>
           <WatchAvatar watchId={watchId} size={isCompact ? 32 : 78} />
         </SosRings>
-        <IconButton
-          icon={Share}
-          label="Share position"
-          variant="onFill"
-          isDisabled={!position}
-          onPress={() => position && sharePosition(position)}
-        />
+        <View style={styles.action}>
+          {position && (
+            <IconButton
+              icon={Share}
+              label="Share position"
+              variant="onFill"
+              onPress={() => sharePosition(position)}
+            />
+          )}
+        </View>
       </View>
       <Text
         role="heading"
@@ -112,6 +115,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     zIndex: 1,
   },
+  action: { width: sizes.touchTarget },
   compactBanner: { paddingBottom: spacing.sm, gap: 0 },
   row: {
     flexDirection: 'row',

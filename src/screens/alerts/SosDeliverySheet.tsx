@@ -51,7 +51,7 @@ export function SosDeliverySheet({
 
   return (
     <Sheet title="Who was alerted" onClose={onClose}>
-      <Section title="In the app">
+      <Section title="Received in the app">
         <ListCard isInset>
           {guardians.map(({ userId }) =>
             alert.receivedByUserIds.includes(userId) ? (
@@ -68,7 +68,7 @@ export function SosDeliverySheet({
                 icon={Clock}
                 tone="warning"
                 title={getRecipientLabel(userId)}
-                value="Not confirmed"
+                value="Not yet"
               />
             ),
           )}

@@ -51,7 +51,9 @@ export function SosDeliveryStatus({ alert }: { alert: WatchAlert }): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
+    // The touch target extends into the panel's gaps.
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

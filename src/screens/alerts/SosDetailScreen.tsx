@@ -1,27 +1,24 @@
 import type { WatchAlert } from '@pipit/domain/alertFeed';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
-import { HeroIcon } from '../../components/HeroIcon';
 import { MapPanel } from '../../components/map/MapScreen';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useSosTracking } from '../../hooks/alerts/useSosTracking';
 import { useCallWatch } from '../../hooks/useCallWatch';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
 import { AlertLoader } from './AlertLoader';
 import { DelayBanner } from './DelayBanner';
+import { NoPositionNotice } from './NoPositionNotice';
 import { SosAcknowledgement } from './SosAcknowledgement';
 import { SosBanner } from './SosBanner';
 import { SosDeliveryStatus } from './SosDeliveryStatus';
 import { SosMap } from './SosMap';
-
-/** In a shorter window, or with larger text, the banner and the buttons shrink to leave space for the map. */
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
 
 export function SosDetailScreen({
   route,
@@ -40,9 +37,8 @@ function SosDetail({ alert }: { alert: WatchAlert }): ReactNode {
   const styles = useStyles();
   const callWatch = useCallWatch(alert.watchId);
   const tracking = useSosTracking(alert);
-  const { height, fontScale } = useWindowDimensions();
-  const { position, headline, detail } = tracking;
-  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+  const { position, headline, detail, trackingLabel } = tracking;
+  const isCompact = useIsCompactWindow();
   return (
     <View style={styles.screen}>
       <SosBanner alert={alert} position={position} isCompact={isCompact} />
@@ -51,15 +47,13 @@ function SosDetail({ alert }: { alert: WatchAlert }): ReactNode {
           watchId={alert.watchId}
           position={position}
           tracking={tracking}
+          hasCaption={!isCompact}
         />
       ) : (
-        <View style={styles.noPosition}>
-          {!isCompact && <HeroIcon icon={MapPinOff} tone="danger" size={120} />}
-          <Text color="textSecondary" isCentered>
-            The watch couldn’t find its position. Calling is the fastest way to
-            learn more.
-          </Text>
-        </View>
+        <NoPositionNotice
+          tone="danger"
+          message="The watch hasn’t sent a position. Calling is the fastest way to learn more."
+        />
       )}
       <MapPanel
         maxHeight="50%"
@@ -81,12 +75,12 @@ function SosDetail({ alert }: { alert: WatchAlert }): ReactNode {
             {headline}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {detail}
+            {isCompact && position ? `${trackingLabel} · ${detail}` : detail}
           </Text>
         </View>
         <ConnectionBanner message="The position isn’t updating." />
-        <DelayBanner alert={alert} />
         <SosDeliveryStatus alert={alert} />
+        <DelayBanner alert={alert} />
       </MapPanel>
     </View>
   );
@@ -94,12 +88,6 @@ function SosDetail({ alert }: { alert: WatchAlert }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.inset },
-  noPosition: {
-    flex: 1,
-    paddingHorizontal: spacing.xxl,
-    justifyContent: 'center',
-    gap: spacing.lg,
-  },
   summary: { gap: 2 },
   actions: { gap: spacing.sm },
 }));

@@ -32,12 +32,15 @@ interface SosMapProps {
   watchId: string;
   position: AlertPosition;
   tracking: SosTracking;
+  /** False where the map is so short that the caption would cover the marker. */
+  hasCaption: boolean;
 }
 
 export function SosMap({
   watchId,
   position,
   tracking,
+  hasCaption,
 }: SosMapProps): ReactNode {
   const { map } = useAdapters();
   const { colors } = useTheme();
@@ -72,16 +75,18 @@ export function SosMap({
         <PositionOverlay watchId={watchId} position={position} variant="sos" />
       </MapView>
       <View style={styles.controls}>
-        <MapCaption
-          icon={isLive ? Radio : Clock}
-          tone={isLive ? 'danger' : 'neutral'}
-          label={trackingLabel}
-        />
         <IconButton
           icon={LocateFixed}
           label="Center the map"
           onPress={resumeFollowing}
         />
+        {hasCaption && (
+          <MapCaption
+            icon={isLive ? Radio : Clock}
+            tone={isLive ? 'danger' : 'neutral'}
+            label={trackingLabel}
+          />
+        )}
       </View>
     </View>
   );
@@ -93,7 +98,7 @@ const styles = StyleSheet.create({
   controls: {
     marginTop: radii.sheet + spacing.sm,
     marginHorizontal: spacing.screen,
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,

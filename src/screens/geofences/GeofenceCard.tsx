@@ -53,44 +53,35 @@ export function GeofenceCard({
       label: `${nickname} is here`,
     });
   }
-  if (enabled && expectedArrival) {
-    const label = formatExpectedArrival(expectedArrival, currentTime);
-    badges.push({ icon: Clock, tone: 'info', label });
-  }
   if (!isOwn) {
     badges.push({ icon: Lock, label: `Added by ${ownerLabel}` });
   }
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <Touchable
-        aria-label={[name, summary, ...badges.map(({ label }) => label)].join(
-          ', ',
-        )}
-        onPress={() =>
-          navigation.navigate('GeofenceEditor', { watchId, geofenceId })
-        }
-        style={styles.content}
-      >
-        <GeofenceThumbnail geofence={{ ...geofence, enabled }} />
-        <View style={styles.details}>
-          <View style={styles.text}>
-            <Text variant="heading">{name}</Text>
-            <Text variant="secondary" color="textSecondary">
-              {summary}
-            </Text>
-          </View>
-          {badges.length > 0 && (
-            <View style={styles.badges}>
-              {badges.map(badge => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </View>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={[name, summary, ...badges.map(({ label }) => label)].join(
+            ', ',
           )}
-        </View>
-      </Touchable>
-      {/* A sibling of the button, because a screen reader cannot reach a control inside one. */}
-      <View style={styles.toggle}>
+          onPress={() =>
+            navigation.navigate('GeofenceEditor', { watchId, geofenceId })
+          }
+          style={styles.content}
+        >
+          <GeofenceThumbnail geofence={{ ...geofence, enabled }} />
+          <View style={styles.details}>
+            <View style={styles.text}>
+              <Text variant="heading">{name}</Text>
+              <Text variant="secondary" color="textSecondary">
+                {summary}
+              </Text>
+            </View>
+            {badges.map(badge => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
+        </Touchable>
         <Toggle
           label={`${name} alerts`}
           value={enabled}
@@ -98,17 +89,31 @@ export function GeofenceCard({
           onChange={setEnabled}
         />
       </View>
+      {enabled && expectedArrival && (
+        <View style={styles.arrival}>
+          <Badge
+            icon={Clock}
+            tone="info"
+            label={`Expected ${formatExpectedArrival(expectedArrival, currentTime)}`}
+          />
+        </View>
+      )}
     </Card>
   );
 }
 
-const TOGGLE_CLEARANCE = 58;
-
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
-  content: { padding: spacing.md, flexDirection: 'row', gap: spacing.md },
-  details: { flex: 1, paddingTop: spacing.xs, gap: 6 },
-  text: { paddingRight: TOGGLE_CLEARANCE },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  toggle: { position: 'absolute', top: spacing.lg, right: spacing.lg },
+  row: { paddingRight: spacing.md, flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    padding: spacing.md,
+    paddingRight: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  details: { flex: 1, alignItems: 'flex-start', gap: 6 },
+  text: { alignSelf: 'stretch' },
+  arrival: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

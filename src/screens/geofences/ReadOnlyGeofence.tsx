@@ -80,7 +80,7 @@ export function ReadOnlyGeofence({
               <ListRow
                 icon={Clock}
                 tone="info"
-                title="Expected arrival"
+                title="Expected here"
                 subtitle={formatExpectedArrival(expectedArrival, currentTime)}
               />
             )}
