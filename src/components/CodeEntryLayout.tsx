@@ -1,7 +1,9 @@
 import { VERIFICATION_CODE_LENGTH } from '@pipit/domain/limits';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatTimer } from '../format/time';
 import type { CodeEntry } from '../hooks/useCodeEntry';
+import { spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
 import { CodeField } from './fields/CodeField';
@@ -9,6 +11,7 @@ import { FormIntroduction } from './FormIntroduction';
 import { Header } from './Header';
 import type { IconGlyph } from './Icon';
 import { Screen } from './Screen';
+import { Text } from './Text';
 
 interface CodeEntryLayoutProps {
   entry: CodeEntry;
@@ -28,7 +31,6 @@ export function CodeEntryLayout({
   recipient,
   children,
 }: CodeEntryLayoutProps): ReactNode {
-  const canResend = entry.resendDelayMs === 0;
   return (
     <Screen
       header={<Header title={headerTitle} />}
@@ -52,20 +54,30 @@ export function CodeEntryLayout({
           errorMessage={entry.errorMessage}
           onChange={entry.changeCode}
         />
-        <Button
-          label={
-            canResend
-              ? 'Send a new code'
-              : `New code in ${formatTimer(entry.resendDelayMs)}`
-          }
-          variant={canResend ? 'link' : 'plain'}
-          isCompact
-          isDisabled={!canResend}
-          isPending={entry.isResending}
-          onPress={entry.resendCode}
-        />
+        {entry.resendDelayMs === 0 ? (
+          <Button
+            label="Send a new code"
+            variant="link"
+            isCompact
+            isPending={entry.isResending}
+            onPress={entry.resendCode}
+          />
+        ) : (
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            isCentered
+            style={styles.countdown}
+          >
+            New code in {formatTimer(entry.resendDelayMs)}
+          </Text>
+        )}
       </Card>
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import type { Tone } from '../theme/themes';
 import { radii } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
+
+const COMPACT_SCALE = 0.625;
 
 interface HeroIconProps {
   icon: IconGlyph;
@@ -15,8 +18,9 @@ interface HeroIconProps {
 export function HeroIcon({
   icon,
   tone = 'primary',
-  size = 96,
+  size: regularSize = 96,
 }: HeroIconProps): ReactNode {
+  const size = useIsCompactWindow() ? regularSize * COMPACT_SCALE : regularSize;
   const tint = { backgroundColor: useTheme().colors[`${tone}Tint`] };
   return (
     <View

@@ -31,6 +31,10 @@ export function Introduction({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  container: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   image: { alignSelf: 'center', marginBottom: spacing.sm },
 });

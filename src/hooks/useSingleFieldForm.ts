@@ -4,6 +4,7 @@ import type { FieldInputProps, FormField } from './useField';
 export interface SingleFieldForm {
   /** errorMessage is the field's own error, or else the request's. */
   inputProps: FieldInputProps & { onSubmitEditing: () => void };
+  hasChanges: boolean;
   isPending: boolean;
   hasFailed: boolean;
   submitForm: () => void;
@@ -32,6 +33,7 @@ export function useSingleFieldForm<Value>(
       },
       onSubmitEditing: submitForm,
     },
+    hasChanges: field.hasChanged,
     isPending: submission.isPending,
     hasFailed: submission.errorMessage !== undefined,
     submitForm,

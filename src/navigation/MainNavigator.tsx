@@ -23,6 +23,9 @@ import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { renderWatchGuard } from './WatchGuard';
 
+/** A slider's thumb starts inside the zone of the iOS back swipe. */
+const SLIDER_SCREEN_OPTIONS = { gestureEnabled: false };
+
 export function MainNavigator(): ReactNode {
   return (
     <Stack.Navigator
@@ -35,9 +38,17 @@ export function MainNavigator(): ReactNode {
       <Stack.Screen name="PhoneNumber" component={PhoneNumberScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="MapHome" component={MapHomeScreen} />
-      <Stack.Screen name="TrackReplay" component={TrackReplayScreen} />
+      <Stack.Screen
+        name="TrackReplay"
+        component={TrackReplayScreen}
+        options={SLIDER_SCREEN_OPTIONS}
+      />
       <Stack.Screen name="GeofenceList" component={GeofenceListScreen} />
-      <Stack.Screen name="GeofenceEditor" component={GeofenceEditorScreen} />
+      <Stack.Screen
+        name="GeofenceEditor"
+        component={GeofenceEditorScreen}
+        options={SLIDER_SCREEN_OPTIONS}
+      />
       <Stack.Screen
         name="Messages"
         component={MessagesScreen}

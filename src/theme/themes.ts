@@ -19,7 +19,6 @@ const sharedColors = {
   sos: '#DC3B3B',
   sosFill: 'rgba(200, 30, 30, 0.14)',
   trackPlayed: '#4A6FE0',
-  trackAhead: '#B4C4F5',
 };
 
 const lightColors = {
@@ -47,6 +46,7 @@ const lightColors = {
   dangerTint: '#FDE8E6',
   neutral: '#655F78',
   neutralTint: '#F6F4F9',
+  trackAhead: '#B4C4F5',
 };
 
 const darkColors: typeof lightColors = {
@@ -73,6 +73,7 @@ const darkColors: typeof lightColors = {
   dangerTint: '#472227',
   neutral: '#ABA5BF',
   neutralTint: '#2E2940',
+  trackAhead: '#5A648F',
 };
 
 export type ColorName = keyof typeof lightColors;

@@ -12,7 +12,9 @@ import {
 } from '../support/fixtures/watches';
 import { OFFLINE_COPY_KEY, pressButton, renderApp } from '../support/renderApp';
 
-afterEach(() => jest.restoreAllMocks());
+let globalSpy: jest.SpyInstance | undefined;
+
+afterEach(() => globalSpy?.mockRestore());
 
 async function renderWithOfflineCopy() {
   const user = await createUser();
@@ -68,7 +70,7 @@ describe('the offline copy', () => {
   });
 
   it('is discarded through the error screen when its shape is wrong', async () => {
-    jest.spyOn(console, 'error').mockImplementation(() => {});
+    globalSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
     const user = await createUser();
     await createBoundWatch(user);
     await AsyncStorage.setItem(
@@ -124,7 +126,7 @@ it.each([
       }),
     );
     const getActualTime = Date.now;
-    jest
+    globalSpy = jest
       .spyOn(Date, 'now')
       .mockImplementation(() => getActualTime() + clockErrorMs);
 

@@ -10,6 +10,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
+import { persistStore } from 'redux-persist';
 import {
   connectToEmulators,
   getFirebaseOptions,
@@ -26,12 +27,23 @@ export const OFFLINE_COPY_KEY = 'persist:pipit';
 
 const backends: Backend[] = [];
 
+jest.mock('redux-persist', () => {
+  const library = jest.requireActual('redux-persist');
+  return { ...library, persistStore: jest.fn(library.persistStore) };
+});
+
+/** Waits for the pending writes of every unmounted app, which would otherwise reach the next one. */
+function flushOfflineCopies() {
+  return Promise.all(
+    jest.mocked(persistStore).mock.results.map(({ value }) => value.flush()),
+  );
+}
+
 configure({ asyncUtilTimeout: DEFAULT_TIMEOUT_MS });
 
-beforeEach(async () => {
+beforeEach(() => {
   // Snapshots arrive from the emulator at any time, so updates cannot be wrapped in act.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  await AsyncStorage.clear();
 });
 
 afterEach(async () => {
@@ -40,6 +52,8 @@ afterEach(async () => {
     await terminate(firestore);
     await deleteApp(firestore.app);
   }
+  await flushOfflineCopies();
+  await AsyncStorage.clear();
 });
 
 /** Creates a client of the test emulators, signed in as user if one is given. */

@@ -6,14 +6,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// @react-navigation/stack reads the deprecated InteractionManager export, which warns once.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
-  const { default: warnOnce } = jest.requireActual(
-    'react-native/Libraries/Utilities/warnOnce',
-  );
-  return {
-    __esModule: true,
-    default: (key, message) =>
-      key !== 'interaction-manager-deprecated' && warnOnce(key, message),
-  };
-});
+const LIBRARY_WARNINGS = [
+  // @react-navigation/stack reads this export.
+  'InteractionManager has been deprecated',
+  // @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks.
+  'Dependencies should only be used on the web',
+  // The test renderer has no native view handles.
+  "Couldn't find the scrollable node handle id",
+];
+
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!LIBRARY_WARNINGS.some(warning => String(values[0]).includes(warning))) {
+    printWarning(...values);
+  }
+};

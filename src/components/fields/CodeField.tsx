@@ -2,7 +2,7 @@ import { extractDigits } from '@pipit/domain/input/characters';
 import { VERIFICATION_CODE_LENGTH } from '@pipit/domain/limits';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { Text } from '../Text';
 import { Field, useFieldBoxStyles } from './Field';
 
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   digit: {
     flex: 1,
     minHeight: 58,
+    borderRadius: radii.tile,
     paddingHorizontal: 0,
     justifyContent: 'center',
   },

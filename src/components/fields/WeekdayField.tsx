@@ -1,9 +1,9 @@
 import type { Weekday } from '@pipit/domain/types/common';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { formatWeekday, WEEKDAYS } from '../../format/weekdays';
-import { radii } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
@@ -22,6 +22,11 @@ export function WeekdayField({
   onChange,
 }: WeekdayFieldProps): ReactNode {
   const styles = useStyles();
+  // On a 320 pt screen, seven touch targets extend into the screen's padding.
+  const spareWidth =
+    useWindowDimensions().width -
+    2 * spacing.screen -
+    WEEKDAYS.length * sizes.touchTarget;
 
   function toggleWeekday(weekday: Weekday): void {
     onChange(
@@ -33,7 +38,9 @@ export function WeekdayField({
 
   return (
     <Field label={label} errorMessage={errorMessage}>
-      <View style={styles.row}>
+      <View
+        style={[styles.row, { marginHorizontal: Math.min(0, spareWidth / 2) }]}
+      >
         {WEEKDAYS.map(weekday => {
           const isSelected = value.includes(weekday);
           return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { useToast } from '../../contexts/ToastContext';
 import { useNameForm } from '../../hooks/account/useNameForm';
 
@@ -12,7 +11,12 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
     onClose();
   });
   return (
-    <Sheet title="Edit your name" onClose={onClose}>
+    <FormSheet
+      form={form}
+      onSave={form.submitForm}
+      title="Edit your name"
+      onClose={onClose}
+    >
       <TextField
         label="Your name"
         isLabelHidden
@@ -23,12 +27,6 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
         enterKeyHint="done"
         {...form.inputProps}
       />
-      <Button
-        label="Save"
-        isPending={form.isPending}
-        onPress={form.submitForm}
-      />
-      <Button label="Cancel" variant="plain" isCompact onPress={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -28,7 +28,12 @@ export function ProfileCard(): ReactNode {
         </View>
         <View style={styles.text}>
           <Text variant="heading">{displayName}</Text>
-          <Text variant="secondary" color="textSecondary">
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {email}
           </Text>
         </View>

@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useEmailForm } from '../../hooks/auth/useSignIn';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { ScreenProps } from '../../navigation/types';
 import { radii, spacing } from '../../theme/tokens';
@@ -26,6 +27,7 @@ export function WelcomeScreen({
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsCompactWindow();
   const paddingBottom = useBottomPadding();
   const form = useEmailForm(email =>
     navigation.navigate('SignInCode', { email }),
@@ -44,7 +46,9 @@ export function WelcomeScreen({
               xml={WELCOME_SVG}
               width="100%"
               height="100%"
-              preserveAspectRatio="xMidYMax slice"
+              preserveAspectRatio={
+                isKeyboardVisible ? 'xMidYMin slice' : 'xMidYMid slice'
+              }
             />
           </View>
         </View>
@@ -57,13 +61,15 @@ export function WelcomeScreen({
           </View>
           {!isKeyboardVisible && (
             <>
-              <Text role="heading" variant="display">
+              <Text role="heading" variant={isCompact ? 'title' : 'display'}>
                 {'Let them roam.\nStay close.'}
               </Text>
-              <Text color="textSecondary" style={styles.description}>
-                See where your child is, talk any time, and know at once if they
-                need you.
-              </Text>
+              {!isCompact && (
+                <Text color="textSecondary" style={styles.description}>
+                  See where your child is, talk any time, and know at once if
+                  they need you.
+                </Text>
+              )}
             </>
           )}
           <TextField
@@ -94,7 +100,7 @@ export function WelcomeScreen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   content: { flexGrow: 1 },
-  illustration: { flexGrow: 1, minHeight: 120, marginBottom: -radii.sheet },
+  illustration: { flexGrow: 1, minHeight: 100, marginBottom: -radii.sheet },
   panel: {
     padding: spacing.xl,
     gap: spacing.md,

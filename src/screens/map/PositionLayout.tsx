@@ -1,7 +1,10 @@
+import { getCircleRegion } from '@pipit/domain/geo';
+import { getGeofenceCenter } from '@pipit/domain/geofence';
 import type { LocationFix } from '@pipit/domain/types/fix';
+import type { Geofence } from '@pipit/domain/types/geofence';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackButton, HeaderRow } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -9,13 +12,26 @@ import { GeofenceOutline } from '../../components/map/GeofenceOutline';
 import { MapScreen } from '../../components/map/MapScreen';
 import { PositionOverlay } from '../../components/map/PositionOverlay';
 import { formatFixQuality } from '../../format/position';
-import { isFixCoarse, type WatchStatus } from '../../format/watchStatus';
+import { type WatchStatus } from '../../format/watchStatus';
 import { useFollowedRegion } from '../../hooks/map/useFollowedRegion';
 import { usePositionRegion } from '../../hooks/map/usePositionRegion';
 import { useSharePosition } from '../../hooks/useSharePosition';
 import { useGeofences } from '../../hooks/useWatch';
 
-const MIN_VISIBLE_RADIUS_M = 330;
+const MIN_VISIBLE_RADIUS_M = 240;
+const MIN_LABELLED_WIDTH_FRACTION = 0.42;
+
+/** The label of a smaller circle would lie under the child's marker or under other labels. */
+function hasSpaceForLabel(
+  geofence: Geofence,
+  visibleLngDelta: number,
+): boolean {
+  const { lngDelta } = getCircleRegion(
+    getGeofenceCenter(geofence),
+    geofence.radiusM,
+  );
+  return lngDelta / visibleLngDelta >= MIN_LABELLED_WIDTH_FRACTION;
+}
 
 interface PositionLayoutProps {
   watchId: string;
@@ -36,12 +52,14 @@ export function PositionLayout({
   const { region, stopFollowing, resumeFollowing } = useFollowedRegion(
     usePositionRegion(fix, geofences, MIN_VISIBLE_RADIUS_M),
   );
+  const [visibleLngDelta, setVisibleLngDelta] = useState(region.lngDelta);
   const sharePosition = useSharePosition(watchId);
   return (
     <MapScreen
       description={`Map. ${status.headline}. ${formatFixQuality(fix)}`}
       region={region}
       onPanStart={stopFollowing}
+      onVisibleSpanChange={setVisibleLngDelta}
       floatingAction={refreshButton}
       panel={panel}
       header={
@@ -61,12 +79,11 @@ export function PositionLayout({
         </HeaderRow>
       }
     >
-      {/* A coarse fix zooms the map out so far that the labels would overlap. */}
       {geofences.map(geofence => (
         <GeofenceOutline
           key={geofence.id}
           geofence={geofence}
-          hasLabel={!isFixCoarse(fix)}
+          hasLabel={hasSpaceForLabel(geofence, visibleLngDelta)}
         />
       ))}
       <PositionOverlay

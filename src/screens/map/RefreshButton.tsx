@@ -5,6 +5,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { radii, spacing } from '../../theme/tokens';
 
 interface RefreshButtonProps {
@@ -16,25 +17,28 @@ export function RefreshButton({
   isPending,
   onPress,
 }: RefreshButtonProps): ReactNode {
+  const styles = useStyles();
+  const hasLabel = !useIsCompactWindow();
   return (
     <Touchable
       aria-label="Refresh location"
       aria-busy={isPending}
       disabled={isPending}
       onPress={onPress}
-      style={useStyles().button}
+      style={[styles.button, hasLabel && styles.labelledButton]}
     >
       {isPending ? <Spinner /> : <Icon glyph={RefreshCw} color="primary" />}
-      <Text variant="bodyStrong" color="primary">
-        {isPending ? 'Locating…' : 'Refresh location'}
-      </Text>
+      {hasLabel && (
+        <Text variant="bodyStrong" color="primary">
+          {isPending ? 'Locating…' : 'Refresh location'}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   button: {
-    paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.raisedBorder,
@@ -42,6 +46,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
   },
+  labelledButton: { paddingHorizontal: spacing.lg, gap: spacing.sm },
 }));

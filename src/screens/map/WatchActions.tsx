@@ -6,7 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '../../components/CountBadge';
 import { Gradient } from '../../components/Gradient';
 import { Icon, type IconGlyph } from '../../components/Icon';
@@ -16,6 +16,8 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useUnreadMessageCount } from '../../hooks/messages/useUnreadMessageCount';
 import { useCallWatch } from '../../hooks/useCallWatch';
 import { radii, spacing } from '../../theme/tokens';
+
+const MIN_TILE_WIDTH = 86;
 
 interface WatchActionsProps {
   watchId: string;
@@ -63,6 +65,11 @@ export function WatchActions({
   );
 }
 
+/** Three tiles fit in a row at the default text size; larger text wraps them. */
+function useTileBasis(): { flexBasis: number } {
+  return { flexBasis: MIN_TILE_WIDTH * useWindowDimensions().fontScale };
+}
+
 interface TileProps {
   icon: IconGlyph;
   label: string;
@@ -82,7 +89,12 @@ function ContactTile({
     <Touchable
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       onPress={onPress}
-      style={[styles.tile, styles.contactTile, isPrimary && styles.primaryTile]}
+      style={[
+        styles.tile,
+        useTileBasis(),
+        styles.contactTile,
+        isPrimary && styles.primaryTile,
+      ]}
     >
       {isPrimary && <Gradient name="primary" borderRadius={radii.control} />}
       <View>
@@ -102,7 +114,7 @@ function LinkTile({ icon, label, onPress }: TileProps): ReactNode {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, styles.linkTile]}
+      style={[styles.tile, useTileBasis(), styles.linkTile]}
     >
       <Icon glyph={icon} size={18} />
       <Text variant="label">{label}</Text>
@@ -115,8 +127,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '29%',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 2,
     borderRadius: radii.control,
     alignItems: 'center',
     justifyContent: 'center',

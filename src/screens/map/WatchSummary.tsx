@@ -1,28 +1,19 @@
 import type { WithId } from '@pipit/domain/types/common';
-import type { FixSource } from '@pipit/domain/types/fix';
 import type { Watch } from '@pipit/domain/types/watch';
 import Footprints from 'lucide-react-native/icons/footprints';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Satellite from 'lucide-react-native/icons/satellite';
-import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WatchAvatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { BatteryBadge } from '../../components/BatteryBadge';
-import type { IconGlyph } from '../../components/Icon';
+import { FixQualityBadge } from '../../components/FixQualityBadge';
 import { Text } from '../../components/Text';
 import { formatNumber } from '../../format/numbers';
-import { formatFixQuality } from '../../format/position';
 import type { WatchStatus } from '../../format/watchStatus';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { spacing } from '../../theme/tokens';
 
 const LONG_HEADLINE_LENGTH = 26;
-const SOURCE_ICONS: Record<FixSource, IconGlyph> = {
-  gps: Satellite,
-  indoor: Wifi,
-  cell: RadioTower,
-};
 
 interface WatchSummaryProps {
   watch: WithId<Watch>;
@@ -30,6 +21,7 @@ interface WatchSummaryProps {
 }
 
 export function WatchSummary({ watch, status }: WatchSummaryProps): ReactNode {
+  const isCompact = useIsCompactWindow();
   const { latestFix } = watch;
   const steps = latestFix?.steps ?? null;
   return (
@@ -40,7 +32,7 @@ export function WatchSummary({ watch, status }: WatchSummaryProps): ReactNode {
           <Text
             role="heading"
             variant={
-              status.headline.length > LONG_HEADLINE_LENGTH
+              isCompact || status.headline.length > LONG_HEADLINE_LENGTH
                 ? 'heading'
                 : 'title'
             }
@@ -53,13 +45,7 @@ export function WatchSummary({ watch, status }: WatchSummaryProps): ReactNode {
         </View>
       </View>
       <View style={styles.badges}>
-        {latestFix && (
-          <Badge
-            icon={SOURCE_ICONS[latestFix.source]}
-            tone="info"
-            label={formatFixQuality(latestFix)}
-          />
-        )}
+        {latestFix && <FixQualityBadge fix={latestFix} />}
         <BatteryBadge watch={watch} />
         {steps !== null && (
           <Badge

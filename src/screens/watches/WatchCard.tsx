@@ -15,17 +15,18 @@ import { WatchThumbnail } from './WatchThumbnail';
 
 interface WatchCardProps {
   watchId: string;
+  hasLargeMap: boolean;
 }
 
-export const WatchCard = memo(({ watchId }: WatchCardProps): ReactNode =>
-  useIsWatchLoaded(watchId) ? (
-    <LoadedWatchCard watchId={watchId} />
+export const WatchCard = memo((props: WatchCardProps): ReactNode =>
+  useIsWatchLoaded(props.watchId) ? (
+    <LoadedWatchCard {...props} />
   ) : (
     <WatchCardSkeleton />
   ),
 );
 
-function LoadedWatchCard({ watchId }: WatchCardProps): ReactNode {
+function LoadedWatchCard({ watchId, hasLargeMap }: WatchCardProps): ReactNode {
   const navigation = useNavigation();
   const watch = useWatch(watchId);
   const { isOnline, summary } = useWatchStatus(watchId);
@@ -42,6 +43,7 @@ function LoadedWatchCard({ watchId }: WatchCardProps): ReactNode {
             watchId={watchId}
             fix={watch.latestFix}
             description={summary}
+            isLarge={hasLargeMap}
           />
         )}
         <View style={styles.row}>

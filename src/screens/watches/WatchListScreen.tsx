@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { formatFullDay } from '../../format/time';
 import { useSyncStatus } from '../../hooks/useConnection';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useWatchList } from '../../hooks/watches/useWatchList';
 import { LatestAlertSection } from '../alerts/LatestAlertSection';
 import { OpenSosCards } from '../alerts/OpenSosCards';
@@ -34,6 +35,7 @@ export function WatchListScreen(): ReactNode {
   } = useWatchList();
   const { hasSyncFailed, retrySync } = useSyncStatus();
   const currentTime = useCurrentTime();
+  const isCompact = useIsCompactWindow();
   const openPairing = (): void => navigation.navigate('PairWatch');
 
   return (
@@ -87,8 +89,19 @@ export function WatchListScreen(): ReactNode {
         <OwnAccessRequestCard key={request.id} request={request} />
       ))}
       {watchIds.map(watchId => (
-        <WatchCard key={watchId} watchId={watchId} />
+        <WatchCard
+          key={watchId}
+          watchId={watchId}
+          hasLargeMap={watchIds.length === 1 && !isCompact}
+        />
       ))}
+      {isLoaded && !isEmpty && watchIds.length === 0 && (
+        <EmptyState
+          image={<Illustration name="watches" />}
+          title="Almost there"
+          message="The watch and its position will show up here."
+        />
+      )}
       <LatestAlertSection />
     </Screen>
   );

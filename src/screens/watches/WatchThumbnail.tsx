@@ -17,17 +17,22 @@ interface WatchThumbnailProps {
   watchId: string;
   fix: LocationFix;
   description: string;
+  isLarge: boolean;
 }
 
 export function WatchThumbnail({
   watchId,
   fix,
   description,
+  isLarge,
 }: WatchThumbnailProps): ReactNode {
   const geofences = useGeofences(watchId).filter(geofence => geofence.enabled);
   const region = usePositionRegion(fix, geofences, MIN_VISIBLE_RADIUS_M);
   return (
-    <View aria-hidden style={styles.thumbnail}>
+    <View
+      aria-hidden
+      style={[styles.thumbnail, isLarge && styles.largeThumbnail]}
+    >
       <MapView
         description={description}
         region={region}
@@ -50,4 +55,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
     overflow: 'hidden',
   },
+  largeThumbnail: { height: 2 * THUMBNAIL_HEIGHT },
 });
