@@ -1,8 +1,23 @@
 import type { Track } from '@pipit/domain/track/buildTrack';
-import type { TimeRange } from '@pipit/domain/track/dayRange';
+import { getDayRange, type TimeRange } from '@pipit/domain/track/dayRange';
 import type { TimelineEntry } from '@pipit/domain/track/timeline';
+import type { EpochMs } from '@pipit/domain/types/common';
 import { formatDistance } from './numbers';
-import { formatTime } from './time';
+import { createDateFormatter, formatDay, formatTime } from './time';
+
+const formatCompactDay = createDateFormatter({
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+});
+
+/** "Today", "Yesterday" or "Sun, Jan 3" */
+export function formatTrackDay(time: EpochMs, currentTime: EpochMs): string {
+  const yesterday = getDayRange(currentTime, -1);
+  return time < yesterday.startTime
+    ? formatCompactDay(time)
+    : formatDay(time, currentTime);
+}
 
 /** "3.4 km · 4 stops" */
 export function formatTrackSummary({ points, distanceM }: Track): string {

@@ -23,6 +23,8 @@ export interface MapViewProps {
   onPress?: (coordinate: Coordinate) => void;
   /** Called when the user starts to pan. */
   onPanStart?: () => void;
+  /** Called after each fit, pan or zoom with the visible width in degrees. */
+  onVisibleSpanChange?: (lngDelta: number) => void;
   children?: ReactNode;
 }
 

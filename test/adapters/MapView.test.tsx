@@ -131,3 +131,12 @@ it('calls onPanStart once per gesture', () => {
 
   expect(onPanStart).toHaveBeenCalledTimes(2);
 });
+
+it('reports the visible longitude span after a region change', () => {
+  const onVisibleSpanChange = jest.fn();
+  renderReadyMap({ onVisibleSpanChange });
+
+  emitNativeEvent(MAP, 'onRegionChangeComplete', { region: NATIVE_REGION });
+
+  expect(onVisibleSpanChange.mock.calls).toEqual([[0.02]]);
+});

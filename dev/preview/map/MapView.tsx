@@ -26,6 +26,7 @@ export function MapView({
   isInteractive,
   onPress,
   onPanStart,
+  onVisibleSpanChange,
   children,
 }: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
@@ -51,15 +52,22 @@ export function MapView({
   }, [map, region, padding, isInteractive]);
 
   useEffect(() => {
+    if (!map) {
+      return;
+    }
     const handlers: LeafletEventHandlerFnMap = {
       click: ({ latlng }) => onPress?.(wrapCoordinate(latlng)),
       dragstart: () => onPanStart?.(),
+      moveend: () =>
+        onVisibleSpanChange?.(
+          map.getBounds().getEast() - map.getBounds().getWest(),
+        ),
     };
-    map?.on(handlers);
+    map.on(handlers);
     return () => {
-      map?.off(handlers);
+      map.off(handlers);
     };
-  }, [map, onPress, onPanStart]);
+  }, [map, onPress, onPanStart, onVisibleSpanChange]);
 
   return (
     <div

@@ -15,7 +15,16 @@ function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
-/** Returns the frames below, right of, left of and above pin that lie inside bounds. */
+function countCoveredPoints(
+  frame: Rectangle,
+  points: readonly ScreenPoint[],
+): number {
+  return points.filter(({ x, y }) =>
+    areOverlapping(frame, { x, y, width: 0, height: 0 }),
+  ).length;
+}
+
+/** Returns the frames around pin that lie inside bounds, in order of preference. */
 function listCandidateFrames(
   pin: ScreenPoint,
   { width, height }: Size,
@@ -25,36 +34,75 @@ function listCandidateFrames(
   const maxY = bounds.height - height;
   const centeredX = Math.max(0, Math.min(maxX, pin.x - width / 2));
   const centeredY = pin.y - height / 2;
+  const belowY = pin.y + LABEL_OFFSET;
+  const aboveY = pin.y - LABEL_OFFSET - height;
+  const diagonalOrigins = [belowY, aboveY].flatMap(y => [
+    { x: pin.x - LABEL_OFFSET, y },
+    { x: pin.x + LABEL_OFFSET - width, y },
+  ]);
   return [
-    { x: centeredX, y: pin.y + LABEL_OFFSET },
+    { x: centeredX, y: belowY },
     { x: pin.x + LABEL_OFFSET, y: centeredY },
     { x: pin.x - LABEL_OFFSET - width, y: centeredY },
-    { x: centeredX, y: pin.y - LABEL_OFFSET - height },
+    { x: centeredX, y: aboveY },
+    ...diagonalOrigins,
   ]
     .filter(({ x, y }) => x >= 0 && x <= maxX && y >= 0 && y <= maxY)
     .map(origin => ({ ...origin, width, height }));
 }
 
-/**
- * Returns a frame for each label, inside bounds and clear of the labels before
- * it, or null if there is none. A frame that is also clear of obstacles is preferred.
- */
-export function layOutLabels(
-  labels: readonly { pin: ScreenPoint; size: Size }[],
-  bounds: Size,
-  obstacles: readonly Rectangle[],
-): (Rectangle | null)[] {
-  const frames: (Rectangle | null)[] = [];
-  for (const { pin, size } of labels) {
-    const freeFrames = listCandidateFrames(pin, size, bounds).filter(
-      candidate =>
-        !frames.some(frame => frame && areOverlapping(frame, candidate)),
-    );
-    const preferredFrame = freeFrames.find(
-      candidate =>
-        !obstacles.some(obstacle => areOverlapping(obstacle, candidate)),
-    );
-    frames.push(preferredFrame ?? freeFrames.at(0) ?? null);
+interface LayoutConstraints {
+  bounds: Size;
+  /** No label covers these. */
+  obstacles?: readonly Rectangle[];
+  /** A label covers as few of these as it can. */
+  routePoints?: readonly ScreenPoint[];
+}
+
+interface Label {
+  pin: ScreenPoint;
+  size: Size;
+}
+
+/** Gives each label in turn its best free frame. A label without one is not in the result. */
+function assignFrames(
+  labels: readonly Label[],
+  { bounds, obstacles = [], routePoints = [] }: LayoutConstraints,
+): Map<Label, Rectangle> {
+  const frames = new Map<Label, Rectangle>();
+  for (const label of labels) {
+    const occupiedFrames = [...obstacles, ...frames.values()];
+    const [bestCandidate] = listCandidateFrames(label.pin, label.size, bounds)
+      .filter(
+        frame =>
+          !occupiedFrames.some(occupied => areOverlapping(occupied, frame)),
+      )
+      .map(frame => ({
+        frame,
+        coveredCount: countCoveredPoints(frame, routePoints),
+      }))
+      .sort((first, second) => first.coveredCount - second.coveredCount);
+    if (bestCandidate) {
+      frames.set(label, bestCandidate.frame);
+    }
   }
   return frames;
+}
+
+/** Returns disjoint frames inside bounds. If not all labels fit, the earlier ones are kept and the rest get null. */
+export function layOutLabels(
+  labels: readonly Label[],
+  constraints: LayoutConstraints,
+): (Rectangle | null)[] {
+  let frames = assignFrames(labels, constraints);
+  const omittedLabels = labels.filter(label => !frames.has(label));
+  if (omittedLabels.length > 0) {
+    // An earlier label may have taken the only frame of a later one, although it had others.
+    const reorderedFrames = assignFrames(
+      [...omittedLabels, ...frames.keys()],
+      constraints,
+    );
+    frames = reorderedFrames.size === labels.length ? reorderedFrames : frames;
+  }
+  return labels.map(label => frames.get(label) ?? null);
 }

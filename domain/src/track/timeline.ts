@@ -9,7 +9,7 @@ export interface TimelineEntry extends TimeRange {
   /** Stable when later fixes extend the track. */
   id: string;
   kind: 'stop' | 'gap';
-  /** The index of the stop, or of the point before the gap. */
+  /** The index of the stop, or of the point after the gap. */
   pointIndex: number;
   coordinate: Coordinate;
   /** The smallest geofence that contains the stop. */
@@ -24,7 +24,16 @@ export function buildTimeline(
   const entries: TimelineEntry[] = [];
   points.forEach((point, pointIndex) => {
     const coordinate = { lat: point.lat, lng: point.lng };
-    const nextPoint = points.at(pointIndex + 1);
+    if (pointIndex > 0 && isGap(points[pointIndex - 1], point)) {
+      entries.push({
+        id: `gap-${point.startTime}`,
+        kind: 'gap',
+        pointIndex,
+        coordinate,
+        startTime: points[pointIndex - 1].endTime,
+        endTime: point.startTime,
+      });
+    }
     if (point.isStop) {
       entries.push({
         id: `stop-${point.startTime}`,
@@ -34,16 +43,6 @@ export function buildTimeline(
         startTime: point.startTime,
         endTime: point.endTime,
         geofence: findContainingGeofence(geofences, point),
-      });
-    }
-    if (nextPoint && isGap(point, nextPoint)) {
-      entries.push({
-        id: `gap-${point.endTime}`,
-        kind: 'gap',
-        pointIndex,
-        coordinate,
-        startTime: point.endTime,
-        endTime: nextPoint.startTime,
       });
     }
   });

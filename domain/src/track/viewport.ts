@@ -16,11 +16,14 @@ export interface Size {
   height: number;
 }
 
-export interface Viewport {
+export interface Projection {
   size: Size;
+  projectCoordinate: (coordinate: Coordinate) => ScreenPoint;
+}
+
+export interface Viewport extends Projection {
   /** Has the aspect ratio of size, so a map that fits it shows exactly this region. */
   region: Region;
-  projectCoordinate: (coordinate: Coordinate) => ScreenPoint;
 }
 
 /** Returns the Web Mercator y of lat, in the unit of a longitude degree. */
@@ -81,5 +84,23 @@ export function fitViewport(
         size.height / 2 -
         (projectLatitude(lat) - yExtent.center) / degreesPerPoint,
     }),
+  };
+}
+
+/** Returns the projection of a map that is zoomed by scale from projection. Its size never shrinks. */
+export function scaleProjection(
+  { size, projectCoordinate }: Projection,
+  scale: number,
+): Projection {
+  const sizeScale = Math.max(1, scale);
+  return {
+    size: { width: size.width * sizeScale, height: size.height * sizeScale },
+    projectCoordinate(coordinate) {
+      const { x, y } = projectCoordinate(coordinate);
+      return {
+        x: x * scale + (size.width * (sizeScale - scale)) / 2,
+        y: y * scale + (size.height * (sizeScale - scale)) / 2,
+      };
+    },
   };
 }

@@ -47,7 +47,7 @@ export function Composer({ watchId, recording }: ComposerProps): ReactNode {
           color="danger"
           style={styles.errorText}
         >
-          {`Too long for the watch. ${composer.errorMessage}`}
+          {`Too long. ${composer.errorMessage}`}
         </Text>
       </View>
     );

@@ -6,7 +6,7 @@ import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import type { ComposerState } from '../../hooks/messages/useComposer';
 import { sizes, spacing, typography } from '../../theme/tokens';
 
-const MAX_INPUT_HEIGHT = 116;
+const MAX_INPUT_HEIGHT = 130;
 /** A longer nickname would wrap the placeholder on a small phone. */
 const MAX_PLACEHOLDER_NAME_LENGTH = 9;
 

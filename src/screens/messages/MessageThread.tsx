@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { EmptyState, Illustration } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useThread } from '../../hooks/messages/useThread';
 import { useVoicePlayback } from '../../hooks/messages/useVoicePlayback';
 import { useSyncStatus } from '../../hooks/useConnection';
@@ -21,11 +22,14 @@ export function MessageThread({
   watchId,
   isRecording,
 }: MessageThreadProps): ReactNode {
+  const styles = useStyles();
   const thread = useThread(watchId);
   const playback = useVoicePlayback(watchId, isRecording);
   if (thread.rows.length > 0) {
     return (
-      <MessageList watchId={watchId} thread={thread} playback={playback} />
+      <View style={styles.list}>
+        <MessageList watchId={watchId} thread={thread} playback={playback} />
+      </View>
     );
   }
   return (
@@ -39,16 +43,18 @@ export function MessageThread({
 }
 
 function EmptyThread({ watchId }: { watchId: string }): ReactNode {
+  const nickname = useNickname(watchId);
   return (
     <EmptyState
       image={<Illustration name="messages" />}
       title="No messages yet"
-      message={`Write a short note, or hold the microphone to talk. ${useNickname(watchId)} answers by voice.`}
+      message={`Write a short note, or hold the microphone to talk. ${nickname} answers by voice.`}
     />
   );
 }
 
 function UnloadedThread(): ReactNode {
+  const styles = useStyles();
   const { hasSyncFailed, retrySync } = useSyncStatus();
   if (hasSyncFailed) {
     return <ErrorState title="Couldn’t load messages" onRetry={retrySync} />;
@@ -73,8 +79,9 @@ function UnloadedThread(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  list: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
   content: { flexGrow: 1, paddingHorizontal: spacing.screen },
   skeleton: { paddingTop: spacing.xl, gap: spacing.xl },
   trailing: { alignItems: 'flex-end' },
-});
+}));

@@ -10,6 +10,7 @@ import { isWatchOnline } from '../../format/watchStatus';
 import { useCallWatch } from '../../hooks/useCallWatch';
 import { useIsConnected } from '../../hooks/useConnection';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useWatch } from '../../hooks/useWatch';
 import { sizes } from '../../theme/tokens';
 
@@ -17,6 +18,7 @@ export function MessagesHeader({ watchId }: { watchId: string }): ReactNode {
   const watch = useWatch(watchId);
   const currentTime = useCurrentTime();
   const callWatch = useCallWatch(watchId);
+  const isNarrow = useIsNarrowScreen();
   const isOnline = useIsConnected() && isWatchOnline(watch, currentTime);
   const lastSeen =
     watch.lastSeenAt === null
@@ -25,7 +27,7 @@ export function MessagesHeader({ watchId }: { watchId: string }): ReactNode {
   return (
     <HeaderRow>
       <BackButton />
-      <WatchAvatar watchId={watchId} size={sizes.touchTarget} />
+      {!isNarrow && <WatchAvatar watchId={watchId} size={sizes.touchTarget} />}
       <View style={styles.title}>
         <Text role="heading" variant="heading" numberOfLines={1}>
           {watch.nickname}

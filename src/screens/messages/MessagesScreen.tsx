@@ -21,10 +21,10 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
       {/* On a small phone, the banners would push the composer under the keyboard. */}
       {!isKeyboardVisible && (
         <View style={styles.banners}>
-          <ConnectionBanner message="We’ll send your messages when you’re back." />
+          <ConnectionBanner message="We’ll send when you’re back." />
           <SchoolModeBanner
             watchId={watchId}
-            message="The watch holds messages until it ends."
+            message="Messages wait until it ends."
           />
         </View>
       )}
@@ -38,7 +38,7 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
 const styles = StyleSheet.create({
   banners: {
     paddingHorizontal: spacing.screen,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
     gap: spacing.sm,
   },
 });

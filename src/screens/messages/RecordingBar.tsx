@@ -1,6 +1,8 @@
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -11,8 +13,6 @@ import { MAX_DURATION_MS } from '../../hooks/messages/voiceCapture';
 import { useObservedValue } from '../../hooks/useObservableValue';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { Waveform } from './Waveform';
-import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import { Icon } from '../../components/Icon';
 
 const BAR_COUNT = 22;
 const SILENT_LEVELS: number[] = new Array(BAR_COUNT).fill(0);

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAdapters } from '../../contexts/DependenciesContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { formatDay } from '../../format/time';
+import { formatTrackDay } from '../../format/track';
 import type { DaySelection } from '../../hooks/track/useDaySelection';
 import { radii } from '../../theme/tokens';
 
@@ -23,7 +23,7 @@ export function DayPicker({
   const styles = useStyles();
   const { DateTimePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const dayLabel = formatDay(selectedDay, today);
+  const dayLabel = formatTrackDay(selectedDay, today);
   return (
     <View style={styles.bar}>
       <IconButton

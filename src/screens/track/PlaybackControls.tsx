@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { formatTime } from '../../format/time';
 import { formatTrackSummary } from '../../format/track';
 import type { Playback } from '../../hooks/track/usePlayback';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useObservedValue } from '../../hooks/useObservableValue';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -34,14 +35,15 @@ export function PlaybackControls({
   playback,
 }: PlaybackControlsProps): ReactNode {
   const { points } = track;
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.controls}>
-      <View style={styles.row}>
+      <View style={[styles.row, isNarrow && styles.narrowRow]}>
         <IconButton
           icon={playback.isPlaying ? Pause : Play}
           label={playback.isPlaying ? 'Pause' : 'Play'}
           variant="primary"
-          size={sizes.field}
+          size={isNarrow ? sizes.touchTarget : sizes.field}
           isIconFilled
           onPress={playback.togglePlayback}
         />
@@ -80,14 +82,21 @@ function useClockText({ track, playback }: PlaybackControlsProps): string {
 }
 
 function PlaybackClock(props: PlaybackControlsProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
+  const clockText = useClockText(props);
   return (
-    <Text role="timer" variant="title" style={styles.fill}>
-      {useClockText(props)}
+    <Text
+      role="timer"
+      variant={isNarrow ? 'heading' : 'title'}
+      style={styles.fill}
+    >
+      {clockText}
     </Text>
   );
 }
 
 function Scrubber({ track, playback }: PlaybackControlsProps): ReactNode {
+  const clockText = useClockText({ track, playback });
   const lastIndex = track.points.length - 1;
   const position = useObservedValue(playback.position, value =>
     Math.min(value, lastIndex),
@@ -98,7 +107,7 @@ function Scrubber({ track, playback }: PlaybackControlsProps): ReactNode {
       value={position}
       minimumValue={0}
       maximumValue={lastIndex}
-      valueText={useClockText({ track, playback })}
+      valueText={clockText}
       onValueChange={playback.position.setValue}
       onSlidingStart={() => playback.setIsScrubbing(true)}
       onSlidingComplete={() => playback.setIsScrubbing(false)}
@@ -109,6 +118,7 @@ function Scrubber({ track, playback }: PlaybackControlsProps): ReactNode {
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  narrowRow: { gap: spacing.sm },
   fill: { flex: 1 },
   speeds: { minWidth: SPEED_OPTIONS.length * sizes.touchTarget },
   scale: {

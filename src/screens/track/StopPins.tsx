@@ -1,10 +1,15 @@
 import { layOutLabels, type Rectangle } from '@pipit/domain/track/labelLayout';
+import { interpolateTrack } from '@pipit/domain/track/playback';
 import { groupStops } from '@pipit/domain/track/stopGroups';
-import type { ScreenPoint, Viewport } from '@pipit/domain/track/viewport';
+import type { TrackPoint } from '@pipit/domain/track/stops';
+import type { Projection, ScreenPoint } from '@pipit/domain/track/viewport';
+import type { Coordinate } from '@pipit/domain/types/common';
 import type { ReactNode } from 'react';
 import type { TrackReplay } from '../../hooks/track/useTrackReplay';
 import { estimateLabelSize } from './StopLabel';
 import { DOT_RADIUS, StopPin } from './StopPin';
+
+const ROUTE_SAMPLE_COUNT = 200;
 
 // Both frames are relative to the point that they mark.
 const DOT_FRAME: Rectangle = {
@@ -23,28 +28,41 @@ function translateFrame(frame: Rectangle, offset: ScreenPoint): Rectangle {
   };
 }
 
+function sampleRoute(points: readonly TrackPoint[]): Coordinate[] {
+  const step = (points.length - 1) / ROUTE_SAMPLE_COUNT;
+  return Array.from(
+    { length: ROUTE_SAMPLE_COUNT },
+    (_, index) => interpolateTrack(points, index * step).coordinate,
+  );
+}
+
 interface StopPinsProps {
   replay: TrackReplay;
-  viewport: Viewport;
+  projection: Projection;
 }
 
 /** One pin per stop location. Where labels would overlap, the longer stop keeps its label. */
 export function StopPins({
   replay: { track, timeline, selectedEntry, selectEntry },
-  viewport: { size, projectCoordinate },
+  projection: { size, projectCoordinate },
 }: StopPinsProps): ReactNode {
   const labels = groupStops(timeline).map(group => ({
     group,
     pin: projectCoordinate(group.coordinate),
     size: estimateLabelSize(group),
   }));
-  const frames = layOutLabels(labels, size, [
+  const obstacles = [
     translateFrame(
       CHILD_MARKER_FRAME,
       projectCoordinate(selectedEntry?.coordinate ?? track.points[0]),
     ),
     ...labels.map(({ pin }) => translateFrame(DOT_FRAME, pin)),
-  ]);
+  ];
+  const frames = layOutLabels(labels, {
+    bounds: size,
+    obstacles,
+    routePoints: sampleRoute(track.points).map(projectCoordinate),
+  });
 
   return labels.map(({ group, pin }, index) => {
     const { stops } = group;

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { RowDivider } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -12,11 +13,10 @@ import { Text } from '../../components/Text';
 import { formatDuration } from '../../format/time';
 import { formatOutlierNote } from '../../format/track';
 import type { TrackReplay } from '../../hooks/track/useTrackReplay';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useSyncStatus } from '../../hooks/useConnection';
 import { useGeofences } from '../../hooks/useWatch';
 import { spacing } from '../../theme/tokens';
 import { TimelineRow } from './TimelineRow';
-import { useReducedMotion } from 'react-native-reanimated';
 
 interface TimelineProps {
   watchId: string;
@@ -29,7 +29,7 @@ export function Timeline({
   replay: { track, timeline, selectedEntry, selectEntry },
 }: TimelineProps): ReactNode {
   const navigation = useNavigation();
-  const paddingBottom = useBottomPadding();
+  const { hasSyncFailed } = useSyncStatus();
   const hasGeofenceCapacity = useGeofences(watchId).length < MAX_GEOFENCES;
   const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -78,10 +78,12 @@ export function Timeline({
 
   return (
     <ScrollView ref={scrollViewRef}>
-      <View ref={contentRef} collapsable={false} style={{ paddingBottom }}>
-        <View style={styles.banner}>
-          <ConnectionBanner message="This track may be out of date." />
-        </View>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {hasSyncFailed && (
+          <View style={styles.banner}>
+            <ConnectionBanner message="This track may be out of date." />
+          </View>
+        )}
         {timeline.map(renderEntry)}
         {timeline.length === 0 && track.points.length > 1 && (
           <View style={styles.row}>
@@ -104,7 +106,8 @@ export function Timeline({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.screen, paddingVertical: 2 },
+  content: { paddingBottom: spacing.sm },
+  banner: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   row: { paddingHorizontal: spacing.xs },
   note: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import type { TrackPoint } from '@pipit/domain/track/stops';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Skeleton, SkeletonRow } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -23,6 +24,7 @@ export function TrackPanel({
   height,
 }: TrackPanelProps): ReactNode {
   const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
   const { status, track, playback } = replay;
   if (status === 'loading') {
     return (
@@ -33,9 +35,17 @@ export function TrackPanel({
   }
   const hasRoute = track.points.length > 1;
   return (
-    <View style={[styles.panel, hasRoute ? { height } : { maxHeight: height }]}>
+    <View
+      style={[
+        styles.panel,
+        { paddingBottom },
+        hasRoute ? { height } : { maxHeight: height },
+      ]}
+    >
       {hasRoute ? (
-        <PlaybackControls track={track} playback={playback} />
+        <View style={styles.controls}>
+          <PlaybackControls track={track} playback={playback} />
+        </View>
       ) : (
         <SinglePointSummary point={track.points[0]} />
       )}
@@ -95,6 +105,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.panel,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+  },
+  controls: {
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
   },
   summary: {
     paddingHorizontal: spacing.screen,

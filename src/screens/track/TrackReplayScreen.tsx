@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
 import { EmptyState, Illustration } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { BackButton, HeaderRow } from '../../components/Header';
@@ -24,7 +25,8 @@ export function TrackReplayScreen({
   const nickname = useNickname(watchId);
   const replay = useTrackReplay(watchId);
   const { status, track, playback, daySelection } = replay;
-  const { panelHeight, viewport, region } = useTrackLayout(
+  const { selectedDay, today, selectDay } = daySelection;
+  const { panelHeight, region, projection, setVisibleSpan } = useTrackLayout(
     watchId,
     track.points,
   );
@@ -46,8 +48,16 @@ export function TrackReplayScreen({
           <EmptyState
             image={<Illustration name="track" />}
             title="No track for this day"
-            message="The watch may have been off or without signal. Try another day."
-          />
+            message="The watch may have been switched off or without signal."
+          >
+            {selectedDay !== today && (
+              <Button
+                label="Go to today"
+                variant="tinted"
+                onPress={() => selectDay(today)}
+              />
+            )}
+          </EmptyState>
         )}
       </MapPanel>
     );
@@ -56,9 +66,10 @@ export function TrackReplayScreen({
   return (
     <MapScreen
       region={region}
+      onVisibleSpanChange={setVisibleSpan}
       description={
-        viewport
-          ? `Map of ${nickname}’s track on ${formatFullDay(daySelection.selectedDay)}: ${formatTrackSummary(track)}`
+        projection
+          ? `Map of ${nickname}’s track on ${formatFullDay(selectedDay)}: ${formatTrackSummary(track)}`
           : 'Map without a track'
       }
       header={
@@ -69,10 +80,10 @@ export function TrackReplayScreen({
       }
       panel={renderPanel()}
     >
-      {viewport && (
+      {projection && (
         <>
           <TrackLine points={track.points} position={playback.position} />
-          <StopPins replay={replay} viewport={viewport} />
+          <StopPins replay={replay} projection={projection} />
           <PlaybackMarker
             watchId={watchId}
             points={track.points}

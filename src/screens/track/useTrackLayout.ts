@@ -1,5 +1,9 @@
 import { getCircleRegion, type Region } from '@pipit/domain/geo';
-import { fitViewport, type Viewport } from '@pipit/domain/track/viewport';
+import {
+  fitViewport,
+  scaleProjection,
+  type Projection,
+} from '@pipit/domain/track/viewport';
 import type { Coordinate } from '@pipit/domain/types/common';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -9,19 +13,27 @@ import { useMapPadding } from '../../components/map/MapScreen';
 import { useWatch } from '../../hooks/useWatch';
 import { radii } from '../../theme/tokens';
 
-const MIN_PANEL_HEIGHT = 244;
+const MIN_PANEL_HEIGHT = 256;
 const PANEL_HEIGHT_FRACTION = 0.41;
 const MAX_PANEL_HEIGHT_FRACTION = 0.58;
 /** Leaves room for the child's marker above a point and for a label below it. */
 const TRACK_MARGIN = { x: 24, y: 56 };
+/** A map that has just fitted the track reports a scale slightly under 1. */
+const SCALE_TOLERANCE = 1.03;
 const INITIAL_RADIUS_M = 800;
 const WORLD_REGION: Region = { lat: 20, lng: 0, latDelta: 100, lngDelta: 160 };
 
 interface TrackLayout {
   panelHeight: number;
-  /** Undefined while there are no points. */
-  viewport?: Viewport;
   region: Region;
+  /** Follows the user's zoom. Undefined while there are no points. */
+  projection?: Projection;
+  setVisibleSpan: (lngDelta: number) => void;
+}
+
+/** Rounds down to half a zoom level, so that labels keep their frames during a pan. */
+function quantizeScale(scale: number): number {
+  return 2 ** (Math.floor(2 * Math.log2(scale * SCALE_TOLERANCE)) / 2);
 }
 
 /** Divides the screen between map and panel, and fits points into the visible part of the map. */
@@ -58,9 +70,18 @@ export function useTrackLayout(
   const [region, setRegion] = useState(
     latestFix ? getCircleRegion(latestFix, INITIAL_RADIUS_M) : WORLD_REGION,
   );
+  const [visibleSpan, setVisibleSpan] = useState<number>();
   if (viewport && !shallowEqual(viewport.region, region)) {
     setRegion(viewport.region);
+    setVisibleSpan(undefined);
   }
 
-  return { panelHeight, viewport, region };
+  const fittedSpan = (region.lngDelta * width) / mapWidth;
+  const scale = quantizeScale(fittedSpan / (visibleSpan || fittedSpan));
+  return {
+    panelHeight,
+    region,
+    projection: viewport && scaleProjection(viewport, scale),
+    setVisibleSpan,
+  };
 }

@@ -1,5 +1,5 @@
 import { layOutLabels, type Rectangle } from '@pipit/domain/track/labelLayout';
-import { fitViewport } from '@pipit/domain/track/viewport';
+import { fitViewport, scaleProjection } from '@pipit/domain/track/viewport';
 import fc from 'fast-check';
 
 const BOUNDS = { width: 350, height: 380 };
@@ -37,6 +37,24 @@ describe('fitViewport', () => {
   });
 });
 
+it.each([
+  { scale: 2, expectedWidth: 700, expectedPoint: { x: 150, y: 180 } },
+  { scale: 0.5, expectedWidth: 350, expectedPoint: { x: 125, y: 140 } },
+])(
+  'scaleProjection by $scale moves (75, 90) to $expectedPoint',
+  ({ scale, expectedWidth, expectedPoint }) => {
+    const projection = {
+      size: BOUNDS,
+      projectCoordinate: () => ({ x: 75, y: 90 }),
+    };
+
+    const { size, projectCoordinate } = scaleProjection(projection, scale);
+
+    expect(size.width).toBe(expectedWidth);
+    expect(projectCoordinate({ lat: 0, lng: 0 })).toEqual(expectedPoint);
+  },
+);
+
 describe('layOutLabels', () => {
   const label = { pin: { x: 175, y: 100 }, size: { width: 100, height: 28 } };
   const framesArbitrary = fc
@@ -51,7 +69,7 @@ describe('layOutLabels', () => {
       { maxLength: 30, size: 'max' },
     )
     .map(labels =>
-      layOutLabels(labels, BOUNDS, []).filter(frame => frame !== null),
+      layOutLabels(labels, { bounds: BOUNDS }).filter(frame => frame !== null),
     );
 
   function areDisjoint(first: Rectangle, second: Rectangle) {
@@ -64,25 +82,49 @@ describe('layOutLabels', () => {
   }
 
   it('centers a label below its pin', () => {
-    expect(layOutLabels([label], BOUNDS, [])).toEqual([
+    expect(layOutLabels([label], { bounds: BOUNDS })).toEqual([
       { x: 125, y: 113, width: 100, height: 28 },
     ]);
   });
 
   it('moves a label beside its pin to avoid an obstacle', () => {
     expect(
-      layOutLabels([label], BOUNDS, [
-        { x: 130, y: 120, width: 16, height: 16 },
-      ]),
+      layOutLabels([label], {
+        bounds: BOUNDS,
+        obstacles: [{ x: 130, y: 120, width: 16, height: 16 }],
+      }),
     ).toMatchObject([{ x: 188, y: 86 }]);
   });
 
-  it('omits the later label when no frame is free', () => {
-    expect(layOutLabels([label, label, label], BOUNDS, [])).toMatchObject([
-      { y: 113 },
-      { y: 59 },
-      null,
+  it('moves a label off the route', () => {
+    const routePoints = [
+      { x: 175, y: 125 },
+      { x: 200, y: 100 },
+    ];
+
+    expect(
+      layOutLabels([label], { bounds: BOUNDS, routePoints }),
+    ).toMatchObject([{ x: 62, y: 86 }]);
+  });
+
+  it('moves an earlier label out of the only frame of a later one', () => {
+    const labels = [
+      { x: 90, y: 20 },
+      { x: 5, y: 5 },
+    ].map(pin => ({ ...label, pin }));
+
+    expect(layOutLabels(labels, { bounds: BOUNDS })).toMatchObject([
+      { x: 103, y: 6 },
+      { x: 0, y: 18 },
     ]);
+  });
+
+  it('omits the later label when no frame is free', () => {
+    expect(
+      layOutLabels([{ ...label }, { ...label }, { ...label }], {
+        bounds: BOUNDS,
+      }),
+    ).toMatchObject([{ y: 113 }, { y: 59 }, null]);
   });
 
   it('never overlaps two labels', () => {

@@ -16,6 +16,7 @@ export function MapView({
   isInteractive,
   onPress,
   onPanStart,
+  onVisibleSpanChange,
   children,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
@@ -75,8 +76,9 @@ export function MapView({
         onMapReady={() => setIsReady(true)}
         onPress={handlePress}
         onPanDrag={handlePanDrag}
-        onRegionChangeComplete={() => {
+        onRegionChangeComplete={({ longitudeDelta }) => {
           isPanningRef.current = false;
+          onVisibleSpanChange?.(longitudeDelta);
         }}
       >
         {children}
