@@ -31,7 +31,7 @@ export function InboxSection({
   return (
     <Section title="Mail and SMS">
       <ul
-        className="log inbox"
+        className="log tall"
         data-empty-text="Sign-in codes, invitations and SOS texts arrive here."
       >
         {messages

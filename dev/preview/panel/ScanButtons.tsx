@@ -19,8 +19,10 @@ export function ScanButtons({
   return (
     <div className="scan-buttons">
       <ScanLine size={18} />
-      {pairingUri && (
+      {pairingUri ? (
         <button onClick={() => scanQrCode(pairingUri)}>Scan this watch</button>
+      ) : (
+        <span>Select an unpaired watch, or</span>
       )}
       <button onClick={() => scanQrCode(FOREIGN_QR_VALUE)}>
         Scan a foreign QR

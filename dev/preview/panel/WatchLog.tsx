@@ -46,7 +46,9 @@ function MessageEntry({ message }: { message: DownlinkMessage }): ReactElement {
 function CallEntry({ call }: { call: WatchCall }): ReactElement {
   return (
     <LogEntry {...CALL_ENTRIES[call.kind]}>
-      {call.phonesE164.map(formatPhoneNumber).join(', ')}
+      {call.phonesE164.map(phoneE164 => (
+        <span key={phoneE164}>{formatPhoneNumber(phoneE164)}</span>
+      ))}
     </LogEntry>
   );
 }
@@ -56,7 +58,7 @@ export function WatchLog({ watch }: { watch: WatchState }): ReactElement {
   const lastCall = watch.calls.at(-1);
   return (
     <ul
-      className="log"
+      className="log tall"
       data-empty-text="The watch’s messages and calls appear here."
     >
       {watch.reportError && (

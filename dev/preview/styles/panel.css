@@ -120,7 +120,7 @@
   contain: size;
   scrollbar-width: thin;
 
-  &.inbox {
+  &.tall {
     flex-basis: 130px;
   }
 
