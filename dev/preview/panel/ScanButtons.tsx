@@ -22,7 +22,7 @@ export function ScanButtons({
       {pairingUri ? (
         <button onClick={() => scanQrCode(pairingUri)}>Scan this watch</button>
       ) : (
-        <span>Select an unpaired watch, or</span>
+        <span>Select an unpaired watch to scan it</span>
       )}
       <button onClick={() => scanQrCode(FOREIGN_QR_VALUE)}>
         Scan a foreign QR

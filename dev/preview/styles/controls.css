@@ -145,6 +145,12 @@
   background: var(--info-tint);
   color: var(--info);
 
+  span {
+    flex: 1;
+    font-size: 12px;
+    line-height: 15px;
+  }
+
   button {
     flex: 1;
     height: 32px;
