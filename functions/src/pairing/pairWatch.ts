@@ -1,6 +1,7 @@
 import type { Watch } from '@pipit/domain/types/watch';
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import { requireUser } from '../account/requireUser';
+import { isClaimPending } from '../devices/claim';
 import { requireNonGuardian } from '../family/authorization';
 import { consumeRateLimit } from '../rateLimit/consumeRateLimit';
 import { createAuthenticatedHandler } from '../runtime/callable';
@@ -16,8 +17,7 @@ function replaceClaim(
   { watchRef, watch: oldClaim }: CurrentWatch,
   newClaim: Watch<Timestamp>,
 ): void {
-  const expiresAt = oldClaim.pairingExpiresAt?.toMillis() ?? 0;
-  const isExpired = expiresAt <= newClaim.createdAt.toMillis();
+  const isExpired = !isClaimPending(oldClaim, newClaim.createdAt.toMillis());
   // Only a typed claim has a confirmationCode; a scanned one has proven possession.
   const isScanReplacingTypedClaim =
     newClaim.confirmationCode === null && oldClaim.confirmationCode !== null;

@@ -1,18 +1,10 @@
 import { AVATAR_IDS } from '@pipit/domain/types/watch';
 import { z } from 'zod';
 import { imeiSchema, nameSchema, phoneNumberSchema } from '../runtime/schemas';
+import { isKnownTimeZone } from '../runtime/timeZone';
 
 /** The pattern of firestore.rules. It excludes UTC offsets, which Intl also accepts. */
 const TIME_ZONE_PATTERN = /^[A-Za-z][\w+/-]{1,63}$/;
-
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 export const pairWatchSchema = z.object({
   imei: imeiSchema,

@@ -2,8 +2,9 @@ import { DAY_MS, HISTORY_RETENTION_DAYS } from '@pipit/domain/limits';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import type { Dependencies } from '../runtime/dependencies';
 import { forEachDocument } from '../runtime/forEachDocument';
-import { logFailure } from '../runtime/logFailure';
 import { getCollection } from '../runtime/references';
+import { settleTasks } from '../runtime/settleTasks';
+import { attemptWrite } from '../runtime/writeConflicts';
 import { retryPendingTasks } from '../tasks/pendingTasks';
 import {
   purgeAlertPositions,
@@ -31,7 +32,7 @@ const EXPIRING_COLLECTIONS = [
 /** The precondition keeps a code or counter that was renewed after the query. */
 function deleteDocuments(query: Query): Promise<void> {
   return forEachDocument(query, ({ ref, updateTime }) =>
-    ref.delete({ lastUpdateTime: updateTime }),
+    attemptWrite(ref.delete({ lastUpdateTime: updateTime })),
   );
 }
 
@@ -72,11 +73,7 @@ export async function purgeHistory(dependencies: Dependencies): Promise<void> {
       deleteDocuments(firestore.collection(name).where('expiresAt', '<=', now)),
     ),
   ];
-  await Promise.all(
-    steps.map(step =>
-      step.catch(error => logFailure('A purgeHistory query failed', error)),
-    ),
-  );
+  await settleTasks(steps, 'A purgeHistory query failed');
   // Runs last, so that it updates no alert that is being deleted.
   await purgeAlertPositions(firestore, cutoff);
 }

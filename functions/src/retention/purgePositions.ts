@@ -1,20 +1,20 @@
-import type { FixBucket } from '@pipit/domain/types/fix';
 import {
   FieldValue,
   type Firestore,
   type Timestamp,
 } from 'firebase-admin/firestore';
 import { forEachDocument } from '../runtime/forEachDocument';
+import { getCollectionGroup } from '../runtime/references';
 
-/** Deletes the buckets that end before cutoff, and the earlier fixes of the bucket that contains it. */
+/** Deletes the fixes with recordedAt < cutoff, and each bucket that holds no other. */
 export function purgeFixes(
   firestore: Firestore,
   cutoff: Timestamp,
 ): Promise<void> {
   return forEachDocument(
-    firestore.collectionGroup('fixBuckets').where('startsAt', '<', cutoff),
+    getCollectionGroup(firestore, 'fixBuckets').where('startsAt', '<', cutoff),
     async bucket => {
-      const { fixes } = bucket.data() as FixBucket<Timestamp>;
+      const { fixes } = bucket.data();
       const keys = Object.keys(fixes);
       const expiredKeys = keys.filter(key => fixes[key].recordedAt < cutoff);
       if (expiredKeys.length === keys.length) {
@@ -57,9 +57,11 @@ export function purgeAlertPositions(
   cutoff: Timestamp,
 ): Promise<void> {
   return forEachDocument(
-    firestore
-      .collectionGroup('alerts')
-      .where('positionRecordedAt', '<', cutoff),
+    getCollectionGroup(firestore, 'alerts').where(
+      'positionRecordedAt',
+      '<',
+      cutoff,
+    ),
     alert =>
       alert.ref.update({
         lat: null,
