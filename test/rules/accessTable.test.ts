@@ -14,6 +14,7 @@ const GUARDIANS: Role[] = ['co', 'primary'];
 describe.each`
   path                                 | get                          | list         | create       | update     | delete
   ${'users/co'}                        | ${CO}                        | ${NOBODY}    | ${NOBODY}    | ${CO}      | ${NOBODY}
+  ${'users/primary'}                   | ${PRIMARY}                   | ${NOBODY}    | ${NOBODY}    | ${PRIMARY} | ${NOBODY}
   ${'users/co/pushTokens/1'}           | ${CO}                        | ${CO}        | ${CO}        | ${CO}      | ${CO}
   ${'users/co/pushMessages/1'}         | ${CO}                        | ${CO}        | ${NOBODY}    | ${NOBODY}  | ${NOBODY}
   ${'guardianships/mia_co'}            | ${GUARDIANS}                 | ${NOBODY}    | ${NOBODY}    | ${NOBODY}  | ${NOBODY}

@@ -57,19 +57,17 @@ describe('a text message', () => {
 describe('a voice message', () => {
   it('is created with its clip in a transaction that first reads the message', async () => {
     const client = getClient('co');
-    const messageRef = client.doc('watches/mia/messages/new');
+    const messageRef = client.collection('watches/mia/messages').doc();
+    const clipRef = client.collection('watches/mia/media').doc();
 
     await assertSucceeds(
       client.runTransaction(async transaction => {
         await transaction.get(messageRef);
-        transaction.set(
-          client.doc('watches/mia/media/new'),
-          buildVoiceClip('co'),
-        );
+        transaction.set(clipRef, buildVoiceClip('co'));
         transaction.set(messageRef, {
           ...buildTextMessage('co'),
           ...VOICE_FIELDS,
-          audioUri: 'media/new',
+          audioUri: `media/${clipRef.id}`,
         });
       }),
     );

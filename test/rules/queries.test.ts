@@ -1,6 +1,6 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { isAllowed } from './support/findAllowedRoles';
-import { ROLES, setUpRules } from './support/rulesEnvironment';
+import { filterAllowedRoles } from './support/findAllowedRoles';
+import { setUpRules } from './support/rulesEnvironment';
 
 const { getClient } = setUpRules();
 
@@ -14,18 +14,11 @@ it.each([
 ])(
   'allows the query %s where %s == %s to exactly %j',
   async (collectionId, field, value, expectedRoles) => {
-    const results = await Promise.all(
-      ROLES.map(role =>
-        isAllowed(
-          getClient(role)
-            .collection(collectionId)
-            .where(field, '==', value)
-            .get(),
-        ),
-      ),
+    const allowedRoles = await filterAllowedRoles(role =>
+      getClient(role).collection(collectionId).where(field, '==', value).get(),
     );
 
-    expect(ROLES.filter((_, index) => results[index])).toEqual(expectedRoles);
+    expect(allowedRoles).toEqual(expectedRoles);
   },
 );
 

@@ -126,6 +126,21 @@ describe('a co-guardian', () => {
     expect(await findPathsContaining(dependencies, text)).toEqual([]);
   });
 
+  it('keeps the other guardians’ messages and the child’s photo', async () => {
+    const { watchRef } = family;
+    const messageRef = await watchRef
+      .collection('messages')
+      .add({ senderUserId: 'sam' });
+    const photoRef = await watchRef
+      .collection('media')
+      .add({ ownerId: 'alex', kind: 'photo' });
+
+    await deleteUser('alex');
+
+    expect((await messageRef.get()).exists).toBe(true);
+    expect((await photoRef.get()).exists).toBe(true);
+  });
+
   it('passes their geofences to the primary', async () => {
     const geofenceRef = await family.watchRef
       .collection('geofences')

@@ -48,19 +48,33 @@ export async function isAllowed(request: Promise<unknown>) {
   }
 }
 
+/** Sends a request as every role concurrently, and returns the roles that the rules allow. */
+export async function filterAllowedRoles(
+  sendRequest: (role: Role) => Promise<unknown>,
+) {
+  const results = await Promise.all(
+    ROLES.map(role => isAllowed(sendRequest(role))),
+  );
+  return ROLES.filter((_, index) => results[index]);
+}
+
 /** Tries operation on a seed document as each role, and returns the roles that the rules allow. */
 export async function findAllowedRoles(
   { getClient, storeDocuments }: ReturnType<typeof setUpRules>,
   operation: string,
   path: string,
 ) {
+  const sendRequest = (role: Role) =>
+    OPERATIONS[operation](getClient(role), path, role);
+  if (operation !== 'update' && operation !== 'delete') {
+    return filterAllowedRoles(sendRequest);
+  }
+  // Writes to one document run in sequence, so that each finds the seed document.
   const allowedRoles: Role[] = [];
   for (const role of ROLES) {
-    if (await isAllowed(OPERATIONS[operation](getClient(role), path, role))) {
+    if (await isAllowed(sendRequest(role))) {
       allowedRoles.push(role);
-      if (operation === 'delete') {
-        await storeDocuments({ [path]: SEED_DOCUMENTS[path] });
-      }
+      await storeDocuments({ [path]: SEED_DOCUMENTS[path] });
     }
   }
   return allowedRoles;
