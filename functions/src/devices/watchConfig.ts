@@ -6,11 +6,15 @@ import { listFamilyPhones, type Recipients } from '../notifications/recipients';
 import { deriveDocumentId } from '../runtime/deriveDocumentId';
 import type { Device } from '../runtime/references';
 import type { StoredWatch } from '../runtime/serverDocuments';
+import { resolveTimeZone } from '../runtime/timeZone';
 import { isClaimPending } from './claim';
 
 const UNBOUND_LOCATION_INTERVAL_MIN = 5;
 
-/** The version is a hash of the content, so no writer of a setting has to increment it. */
+/**
+ * The version is a hash of the content, so no writer of a setting has to increment
+ * it. It also covers watchId, so a poll never keeps listening to a replaced claim.
+ */
 function addConfigVersion(
   device: Device,
   content: Omit<WatchConfig, 'configVersion'>,
@@ -46,7 +50,7 @@ export function buildBoundConfig(
     callKeyPhonesE164: familyPhones,
     emergencyPhonesE164: recipients.emergencyPhonesE164,
     liveTrackingUntil: formatFutureTime(watch.liveTrackingUntil, currentTime),
-    timeZone: watch.timeZone,
+    timeZone: resolveTimeZone(watch.timeZone),
     schoolModeRanges: schoolMode.enabled
       ? // Firestore returns map keys in no fixed order, which would change the hash.
         schoolMode.ranges.map(({ weekdays, startMinute, endMinute }) => ({

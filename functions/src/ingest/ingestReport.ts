@@ -1,4 +1,6 @@
+import type { EpochMs, WithId } from '@pipit/domain/types/common';
 import type { IngestResponse } from '@pipit/domain/types/watchApi';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { storeAlerts } from '../alerts/storeAlerts';
 import {
   authenticateDevice,
@@ -8,8 +10,13 @@ import { buildBoundConfig, buildUnboundConfig } from '../devices/watchConfig';
 import { dispatchNotifications } from '../notifications/dispatchNotifications';
 import { loadRecipients } from '../notifications/recipients';
 import type { Dependencies } from '../runtime/dependencies';
-import { getCollection, getWatchRef } from '../runtime/references';
-import type { NotificationKey } from '../runtime/serverDocuments';
+import {
+  getCollection,
+  getWatchRef,
+  type Device,
+  type WatchRef,
+} from '../runtime/references';
+import type { NotificationKey, StoredWatch } from '../runtime/serverDocuments';
 import {
   applyCommandAcks,
   applyMessageAcks,
@@ -27,7 +34,7 @@ import {
   recordEventIds,
 } from './events';
 import { loadIngestContext, type IngestContext } from './ingestContext';
-import { parseReport } from './parseReport';
+import { parseReport, type ParsedReport } from './parseReport';
 import { storeFixes } from './storeFixes';
 import { storeVoiceMessages } from './storeVoiceMessages';
 
@@ -56,62 +63,77 @@ function applyReport(context: IngestContext): NotificationKey[] {
   ];
 }
 
+type StoreResult = { device: WithId<Device> } & (
+  | { isStored: false; watch?: StoredWatch }
+  | {
+      isStored: true;
+      watch: StoredWatch;
+      watchRef: WatchRef;
+      notifications: NotificationKey[];
+    }
+);
+
+/** Stores nothing unless the watch is bound or this report binds it. */
+async function storeReport(
+  transaction: Transaction,
+  firestore: Firestore,
+  { imei, deviceSecret }: DeviceCredentials,
+  report: ParsedReport,
+  currentTime: EpochMs,
+): Promise<StoreResult> {
+  const deviceRef = getCollection(firestore, 'devices').doc(imei);
+  const device = authenticateDevice(
+    await transaction.get(deviceRef),
+    deviceSecret,
+  );
+  if (!device.watchId) {
+    return { isStored: false, device };
+  }
+  const watchRef = getWatchRef(firestore, device.watchId);
+  const context = await loadIngestContext(
+    transaction,
+    watchRef,
+    report,
+    currentTime,
+  );
+  if (!context) {
+    return { isStored: false, device };
+  }
+  const isBound =
+    context.watch.bindingState === 'bound' || (await bindClaim(context));
+  if (!isBound) {
+    return { isStored: false, device, watch: context.watch };
+  }
+  const notifications = applyReport(context);
+  const watch = { ...context.watch, ...context.watchUpdate };
+  return { isStored: true, device, watch, watchRef, notifications };
+}
+
 /**
  * Stores a report in one transaction, then sends its notifications. Rejects
  * with a WatchApiError when the report as a whole is refused.
  */
 export async function ingestReport(
   dependencies: Dependencies,
-  { imei, deviceSecret }: DeviceCredentials,
+  credentials: DeviceCredentials,
   body: unknown,
 ): Promise<IngestResponse> {
-  const { firestore } = dependencies;
-  const currentTime = dependencies.getCurrentTime();
+  const { firestore, getCurrentTime } = dependencies;
+  const currentTime = getCurrentTime();
   const report = parseReport(body, currentTime);
   const { rejectedItems } = report;
 
-  const result = await firestore.runTransaction(async transaction => {
-    const deviceRef = getCollection(firestore, 'devices').doc(imei);
-    const device = authenticateDevice(
-      await transaction.get(deviceRef),
-      deviceSecret,
-    );
-    const context = device.watchId
-      ? await loadIngestContext(
-          transaction,
-          getWatchRef(firestore, device.watchId),
-          report,
-          currentTime,
-        )
-      : null;
-    const isBound =
-      context &&
-      (context.watch.bindingState === 'bound' || (await bindClaim(context)));
-    return isBound
-      ? { isBound, device, context, notifications: applyReport(context) }
-      : { isBound, device, context };
-  });
-  if (!result.isBound) {
-    return {
-      rejectedItems,
-      config: buildUnboundConfig(
-        result.device,
-        result.context?.watch,
-        currentTime,
-      ),
-    };
+  const result = await firestore.runTransaction(transaction =>
+    storeReport(transaction, firestore, credentials, report, currentTime),
+  );
+  if (!result.isStored) {
+    const config = buildUnboundConfig(result.device, result.watch, currentTime);
+    return { rejectedItems, config };
   }
 
-  const { watchRef, watch, watchUpdate } = result.context;
-  await dispatchNotifications(dependencies, watchRef, result.notifications);
+  const { device, watch, watchRef, notifications } = result;
+  await dispatchNotifications(dependencies, watchRef, notifications);
   const recipients = await loadRecipients(watchRef);
-  return {
-    rejectedItems,
-    config: buildBoundConfig(
-      result.device,
-      { ...watch, ...watchUpdate },
-      recipients,
-      currentTime,
-    ),
-  };
+  const config = buildBoundConfig(device, watch, recipients, currentTime);
+  return { rejectedItems, config };
 }

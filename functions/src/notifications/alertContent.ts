@@ -1,4 +1,5 @@
 import { formatAlertTitle } from '@pipit/domain/alertText';
+import { MAX_SOS_REPEATS, SOS_REPEAT_INTERVAL_MS } from '@pipit/domain/limits';
 import type { Alert, AlertType } from '@pipit/domain/types/alert';
 import type { EpochMs } from '@pipit/domain/types/common';
 import type { NotificationSettings } from '@pipit/domain/types/user';
@@ -17,6 +18,8 @@ export interface NotificationContent {
   /** True for an SOS that a guardian has acknowledged. */
   isClosed?: boolean;
 }
+
+const SOS_REPEAT_PERIOD_MS = (MAX_SOS_REPEATS + 1) * SOS_REPEAT_INTERVAL_MS;
 
 const SETTING_NAMES: Record<AlertType, keyof NotificationSettings | undefined> =
   {
@@ -56,14 +59,20 @@ function formatAlertBody(
   }
 }
 
-/** An SOS links to the newest position, since the child may have moved before a repeat or retry. */
+/**
+ * While an SOS repeats, its SMS links to the newest position. A later retry
+ * links to the alert's, since an emergency contact has no right to the track.
+ */
 function selectSmsPosition(
   alert: Alert<Timestamp>,
   { latestFix }: StoredWatch,
   currentTime: EpochMs,
 ): SmsPosition | null {
+  const isRepeatingSos =
+    alert.type === 'sos' &&
+    currentTime - alert.createdAt.toMillis() < SOS_REPEAT_PERIOD_MS;
   const { lat, lng, accuracyM, recordedAt } =
-    alert.type === 'sos' && latestFix
+    isRepeatingSos && latestFix
       ? latestFix
       : { ...alert, recordedAt: alert.positionRecordedAt };
   return lat === null || lng === null || accuracyM === null || !recordedAt

@@ -1,7 +1,8 @@
-import { MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
 import { EventEmitter, once } from 'node:events';
 import { captureLogs } from '../support/captureLogs';
 import { setUpDependencies } from '../support/dependencies';
+import { INSIDE } from '../support/reportItems';
 import { ALEX_PHONE, SAM_PHONE, setUpWatch } from '../support/watchHarness';
 
 const dependencies = setUpDependencies();
@@ -66,3 +67,23 @@ describe('when the push sender throws', () => {
     expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
   });
 });
+
+it.each([
+  ['the newest position', 30 * SECOND_MS, '?q=44.06000,'],
+  ['the position of the SOS', HOUR_MS, '?q=44.05000,'],
+])(
+  'links to %s when an SOS text is retried after %d ms',
+  async (_description, elapsedMs, expectedQuery) => {
+    captureLogs();
+    dependencies.mailer.beforeSend = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('421 Service unavailable'));
+    await watch.sendFix(INSIDE);
+    await watch.sendEvent('sos');
+    await watch.sendFix({ lat: 44.06 });
+
+    await watch.processDeadlinesAfter(elapsedMs);
+
+    expect(dependencies.mailer.smsMessages[1].text).toContain(expectedQuery);
+  },
+);

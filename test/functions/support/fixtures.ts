@@ -4,6 +4,7 @@ import type { User } from '@pipit/domain/types/user';
 import type { Watch } from '@pipit/domain/types/watch';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomInt, randomUUID } from 'node:crypto';
+import { buildUser } from '../../../functions/src/account/buildUser';
 import { provisionDevice } from '../../../functions/src/devices/provisionDevice';
 import { buildPendingWatch } from '../../../functions/src/pairing/pendingWatch';
 import type { Dependencies } from '../../../functions/src/runtime/dependencies';
@@ -32,18 +33,9 @@ export async function createUser(
   await getCollection(firestore, 'users')
     .doc(userId)
     .set({
+      ...buildUser(`${userId}@example.com`, getCurrentTime()),
       authSubject: userId,
-      email: `${userId}@example.com`,
       displayName: 'Sam Rivera',
-      phoneE164: null,
-      notificationSettings: {
-        geofences: true,
-        watchStatus: true,
-        messages: true,
-      },
-      alertsReadAt: null,
-      messagesReadAt: {},
-      createdAt: Timestamp.fromMillis(getCurrentTime()),
       ...overrides,
     });
   return userId;
