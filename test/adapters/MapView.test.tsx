@@ -1,5 +1,6 @@
 import './support/nativeModules';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import NativeMapView from 'react-native-maps';
 import type { MapViewProps } from '../../src/platform/map';
 import { MapView } from '../../src/platform/native/map/MapView';
@@ -16,6 +17,8 @@ const NATIVE_REGION = {
 const PADDING = { top: 100, right: 0, bottom: 300, left: 0 };
 const animateToRegion = jest.spyOn(NativeMapView.prototype, 'animateToRegion');
 
+jest.useFakeTimers();
+
 function createMap(props: Partial<MapViewProps> = {}) {
   return (
     <MapView
@@ -28,6 +31,12 @@ function createMap(props: Partial<MapViewProps> = {}) {
   );
 }
 
+/** Runs the next animation frame and returns the arguments of every fit so far. */
+function collectFitCalls() {
+  jest.runOnlyPendingTimers();
+  return animateToRegion.mock.calls;
+}
+
 function layOutMap(height: number) {
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { height } } });
 }
@@ -36,12 +45,13 @@ function renderReadyMap(props: Partial<MapViewProps> = {}) {
   render(createMap(props));
   emitNativeEvent(MAP, 'onMapReady');
   layOutMap(800);
+  jest.runOnlyPendingTimers();
 }
 
 it('fits a region on the antimeridian without animation at first', () => {
   renderReadyMap();
 
-  expect(animateToRegion.mock.calls).toEqual([[NATIVE_REGION, 0]]);
+  expect(collectFitCalls()).toEqual([[NATIVE_REGION, 0]]);
 });
 
 it('does not fit the region before the map is ready', () => {
@@ -49,7 +59,7 @@ it('does not fit the region before the map is ready', () => {
 
   layOutMap(800);
 
-  expect(animateToRegion).not.toHaveBeenCalled();
+  expect(collectFitCalls()).toEqual([]);
 });
 
 it.each([0, 400])(
@@ -60,7 +70,7 @@ it.each([0, 400])(
     emitNativeEvent(MAP, 'onMapReady');
     layOutMap(height);
 
-    expect(animateToRegion).not.toHaveBeenCalled();
+    expect(collectFitCalls()).toEqual([]);
   },
 );
 
@@ -72,7 +82,7 @@ it.each([
 
   screen.rerender(createMap(props));
 
-  expect(animateToRegion).toHaveBeenLastCalledWith(NATIVE_REGION, 250);
+  expect(collectFitCalls().at(-1)).toEqual([NATIVE_REGION, 250]);
 });
 
 it('keeps the viewport when it renders with equal padding', () => {
@@ -80,7 +90,24 @@ it('keeps the viewport when it renders with equal padding', () => {
 
   screen.rerender(createMap());
 
-  expect(animateToRegion).toHaveBeenCalledTimes(1);
+  expect(collectFitCalls()).toHaveLength(1);
+});
+
+it('fits the region again when the native map is recreated', () => {
+  renderReadyMap();
+
+  emitNativeEvent(MAP, 'onMapReady');
+
+  expect(collectFitCalls()).toHaveLength(2);
+});
+
+it('remounts its children when the native map is recreated', () => {
+  renderReadyMap({ children: <Text>Overlay</Text> });
+  const initialOverlay = screen.getByText('Overlay');
+
+  emitNativeEvent(MAP, 'onMapReady');
+
+  expect(screen.getByText('Overlay')).not.toBe(initialOverlay);
 });
 
 it('passes the padding to the map', () => {
@@ -98,10 +125,15 @@ it('applies the dark style', () => {
   });
 });
 
-it('renders a thumbnail as a lite map that receives no touches', () => {
+it('renders a thumbnail as a lite map', () => {
   render(createMap({ isInteractive: false }));
 
   expect(getNativeProps(MAP).liteMode).toBe(true);
+});
+
+it('passes no touches to a thumbnail', () => {
+  render(createMap({ isInteractive: false }));
+
   expect(screen.root).toHaveProp('pointerEvents', 'none');
 });
 

@@ -7,7 +7,11 @@ import {
   MapCircle,
   MapPolyline,
 } from '../../src/platform/native/map/MapShapes';
-import { emitNativeEvent, getNativeProps } from './support/nativeViews';
+import {
+  emitNativeEvent,
+  getNativeProps,
+  getNativeView,
+} from './support/nativeViews';
 
 const MARKER = 'RNMapsMarker';
 const CIRCLE = Platform.OS === 'ios' ? 'AIRMapCircle' : 'RNMapsCircle';
@@ -60,11 +64,23 @@ describe('MapMarker', () => {
     expect(getNativeProps(MARKER).tracksViewChanges).toBe(true);
   });
 
-  it('is draggable only with onDragEnd', () => {
+  it('replaces the native marker when size changes', () => {
     render(createMarker());
-    expect(getNativeProps(MARKER).draggable).toBe(false);
+    const initialMarker = getNativeView(MARKER);
 
-    screen.rerender(createMarker({ onDragEnd: jest.fn() }));
+    screen.rerender(createMarker({ size: { width: 20, height: 20 } }));
+
+    expect(getNativeView(MARKER)).not.toBe(initialMarker);
+  });
+
+  it('is not draggable without onDragEnd', () => {
+    render(createMarker());
+
+    expect(getNativeProps(MARKER).draggable).toBe(false);
+  });
+
+  it('is draggable with onDragEnd', () => {
+    render(createMarker({ onDragEnd: jest.fn() }));
 
     expect(getNativeProps(MARKER).draggable).toBe(true);
   });
@@ -82,37 +98,48 @@ describe('MapMarker', () => {
   );
 });
 
-it('draws a circle with its radius in meters', () => {
-  render(
-    <MapCircle
-      {...STROKE}
-      center={COORDINATE}
-      radiusM={200}
-      fillColor="#FFFFFF"
-    />,
-  );
+describe('MapCircle', () => {
+  beforeEach(() => {
+    render(
+      <MapCircle
+        {...STROKE}
+        center={COORDINATE}
+        radiusM={200}
+        fillColor="#FFFFFF"
+      />,
+    );
+  });
 
-  expect(getNativeProps(CIRCLE)).toMatchObject({
-    ...STROKE,
-    center: LAT_LNG,
-    radius: 200,
+  it('passes its center and its radius in meters', () => {
+    expect(getNativeProps(CIRCLE)).toMatchObject({
+      center: LAT_LNG,
+      radius: 200,
+    });
+  });
+
+  it('measures strokeWidth in points on iOS and in pixels on Android', () => {
+    expect(getNativeProps(CIRCLE).strokeWidth).toBe(
+      Platform.select({ ios: 2, android: 4 }),
+    );
   });
 });
 
-it('draws a geodesic polyline', () => {
-  render(<MapPolyline {...STROKE} coordinates={[COORDINATE]} />);
+describe('MapPolyline', () => {
+  it('draws geodesic segments', () => {
+    render(<MapPolyline {...STROKE} coordinates={[COORDINATE]} />);
 
-  expect(getNativeProps(POLYLINE)).toMatchObject({
-    ...STROKE,
-    coordinates: [LAT_LNG],
-    geodesic: true,
+    expect(getNativeProps(POLYLINE)).toMatchObject({
+      ...STROKE,
+      coordinates: [LAT_LNG],
+      geodesic: true,
+    });
   });
-});
 
-it('measures dashes in points on iOS and in pixels on Android', () => {
-  render(<MapPolyline {...STROKE} coordinates={[COORDINATE]} isDashed />);
+  it('measures dashes in points on iOS and in pixels on Android', () => {
+    render(<MapPolyline {...STROKE} coordinates={[COORDINATE]} isDashed />);
 
-  expect(getNativeProps(POLYLINE).lineDashPattern).toEqual(
-    Platform.select({ ios: [4, 8], android: [8, 16] }),
-  );
+    expect(getNativeProps(POLYLINE).lineDashPattern).toEqual(
+      Platform.select({ ios: [4, 8], android: [8, 16] }),
+    );
+  });
 });

@@ -31,6 +31,8 @@ export function MapMarker({
 
   return (
     <Marker
+      // On iOS, a marker's frame never shrinks, which would displace smaller children.
+      key={`${size.width}x${size.height}`}
       coordinate={convertToLatLng(coordinate)}
       // Google Maps reads anchor and Apple Maps reads centerOffset.
       anchor={anchor}

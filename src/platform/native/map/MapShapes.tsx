@@ -4,14 +4,15 @@ import { Circle, Polyline } from 'react-native-maps';
 import type { MapCircleProps, MapPolylineProps } from '../../map';
 import { convertToLatLng } from './coordinates';
 
-/** Google Maps measures a dash pattern in pixels, Apple Maps in points. */
-const DASH_UNIT = Platform.OS === 'android' ? PixelRatio.get() : 1;
-const DASH_PATTERN = [4 * DASH_UNIT, 8 * DASH_UNIT];
+/** On Android, a dash pattern and a circle's strokeWidth are in pixels, not points. */
+const NATIVE_UNITS_PER_POINT = Platform.OS === 'android' ? PixelRatio.get() : 1;
+const DASH_PATTERN = [4, 8].map(length => length * NATIVE_UNITS_PER_POINT);
 
 /** On Android, react-native-maps draws every circle with a solid stroke. */
 export function MapCircle({
   center,
   radiusM,
+  strokeWidth,
   isDashed,
   ...appearance
 }: MapCircleProps): ReactElement {
@@ -20,6 +21,7 @@ export function MapCircle({
       {...appearance}
       center={convertToLatLng(center)}
       radius={radiusM}
+      strokeWidth={strokeWidth * NATIVE_UNITS_PER_POINT}
       lineDashPattern={isDashed ? DASH_PATTERN : undefined}
     />
   );

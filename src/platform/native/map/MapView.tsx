@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  Fragment,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMapView, { type MapPressEvent } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -22,24 +28,30 @@ export function MapView({
   const mapRef = useRef<NativeMapView>(null);
   const hasFittedRef = useRef(false);
   const isPanningRef = useRef(false);
-  const [isReady, setIsReady] = useState(false);
+  // Android emits onMapReady again when a hidden screen returns, after restoring
+  // the camera from before it was hidden and each shape from its initial props.
+  const [readyCount, setReadyCount] = useState(0);
   const [height, setHeight] = useState(0);
   const isAnimated = !useReducedMotion() && isInteractive;
   const { top, right, bottom, left } = padding;
 
   useEffect(() => {
     // Google Maps throws when it fits bounds into a viewport without an area.
-    if (!isReady || height <= top + bottom) {
+    if (readyCount === 0 || height <= top + bottom) {
       return;
     }
-    // fitToCoordinates would span the globe across the antimeridian on iOS.
-    mapRef.current?.animateToRegion(
-      convertToNativeRegion(region),
-      isAnimated && hasFittedRef.current ? FIT_ANIMATION_MS : 0,
-    );
-    hasFittedRef.current = true;
-    isPanningRef.current = false;
-  }, [isReady, isAnimated, height, region, top, right, bottom, left]);
+    // Android runs a view command before it mounts the size and padding of the same frame.
+    const frameId = requestAnimationFrame(() => {
+      // fitToCoordinates would span the globe across the antimeridian on iOS.
+      mapRef.current?.animateToRegion(
+        convertToNativeRegion(region),
+        isAnimated && hasFittedRef.current ? FIT_ANIMATION_MS : 0,
+      );
+      hasFittedRef.current = true;
+      isPanningRef.current = false;
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [readyCount, isAnimated, height, region, top, right, bottom, left]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') {
@@ -73,7 +85,9 @@ export function MapView({
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsReady(true)}
+        // Otherwise, a press on the label of a school or park does not reach onPress.
+        poiClickEnabled={false}
+        onMapReady={() => setReadyCount(count => count + 1)}
         onPress={handlePress}
         onPanDrag={handlePanDrag}
         onRegionChangeComplete={({ longitudeDelta }) => {
@@ -81,7 +95,7 @@ export function MapView({
           onVisibleSpanChange?.(longitudeDelta);
         }}
       >
-        {children}
+        {readyCount > 0 && <Fragment key={readyCount}>{children}</Fragment>}
       </NativeMapView>
     </View>
   );
