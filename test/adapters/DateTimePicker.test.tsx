@@ -1,11 +1,18 @@
 import { nativeDatePicker, nativeTimePicker } from './support/nativeModules';
-import { NavigationContainer } from '@react-navigation/native';
 import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import {
+  act,
   fireEvent,
   render,
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { View } from 'react-native';
+import type { DateTimePickerProps } from '../../src/platform/adapters';
 import { AndroidDateTimePicker } from '../../src/platform/native/dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from '../../src/platform/native/dateTimePicker/IosDateTimePicker';
 import { emitNativeEvent, getNativeProps } from './support/nativeViews';
@@ -22,13 +29,19 @@ const props = {
 };
 
 describeOn('android', () => {
+  function renderPicker(overrides: Partial<DateTimePickerProps> = {}) {
+    return render(<AndroidDateTimePicker {...props} {...overrides} />, {
+      wrapper: NavigationContainer,
+    });
+  }
+
   beforeEach(() => {
     nativeDatePicker.open.mockReturnValue(new Promise(() => {}));
     nativeTimePicker.open.mockReturnValue(new Promise(() => {}));
   });
 
   it('opens the date dialog with the value and its limits', () => {
-    render(<AndroidDateTimePicker {...props} />);
+    renderPicker();
 
     expect(nativeDatePicker.open.mock.calls).toMatchObject([
       [{ value: 2000, minimumDate: 1000, maximumDate: 9000 }],
@@ -36,7 +49,7 @@ describeOn('android', () => {
   });
 
   it('opens the time dialog in time mode', () => {
-    render(<AndroidDateTimePicker {...props} mode="time" />);
+    renderPicker({ mode: 'time' });
 
     expect(nativeTimePicker.open).toHaveBeenCalledTimes(1);
   });
@@ -47,7 +60,7 @@ describeOn('android', () => {
       timestamp: 5000,
     });
 
-    render(<AndroidDateTimePicker {...props} />);
+    renderPicker();
 
     await waitFor(() =>
       expect(props.onConfirm).toHaveBeenCalledWith(new Date(5000)),
@@ -57,13 +70,13 @@ describeOn('android', () => {
   it('cancels when the dialog is dismissed', async () => {
     nativeDatePicker.open.mockResolvedValue({ action: 'dismissedAction' });
 
-    render(<AndroidDateTimePicker {...props} />);
+    renderPicker();
 
     await waitFor(() => expect(props.onCancel).toHaveBeenCalledTimes(1));
   });
 
   it('does not reopen the dialog when its parent renders', () => {
-    render(<AndroidDateTimePicker {...props} />);
+    renderPicker();
 
     screen.rerender(
       <AndroidDateTimePicker
@@ -77,7 +90,28 @@ describeOn('android', () => {
   });
 
   it('closes the dialog on unmount', () => {
-    render(<AndroidDateTimePicker {...props} />).unmount();
+    renderPicker().unmount();
+
+    expect(nativeDatePicker.dismiss).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes the dialog when another screen is presented', () => {
+    const Stack = createStackNavigator();
+    const navigationRef = createNavigationContainerRef<{ Sos: undefined }>();
+    render(
+      <NavigationContainer ref={navigationRef}>
+        <Stack.Navigator
+          screenOptions={{ animation: 'none', headerShown: false }}
+        >
+          <Stack.Screen name="Form">
+            {() => <AndroidDateTimePicker {...props} />}
+          </Stack.Screen>
+          <Stack.Screen name="Sos" component={View} />
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+
+    act(() => navigationRef.navigate('Sos'));
 
     expect(nativeDatePicker.dismiss).toHaveBeenCalledTimes(1);
   });

@@ -34,9 +34,14 @@ describeOn('android', () => {
     ]);
   });
 
-  it('defers a start in the background until the app is active', async () => {
+  it('does not start the service in the background', async () => {
     await createPresenter('background').startBackgroundService();
+
     expect(getDisplayedNotifications()).toHaveLength(0);
+  });
+
+  it('starts a deferred service when the app becomes active', async () => {
+    await createPresenter('background').startBackgroundService();
 
     await activateApp();
 

@@ -26,7 +26,7 @@ describe.each([
     nativeCamera.requestMicrophonePermission,
   ],
 ] as const)('%s', (name, getNativeStatus, requestNativePermission) => {
-  async function refusePermission() {
+  async function denyRequest() {
     const permissions = createPermissions();
     getNativeStatus.mockReturnValue('denied');
     requestNativePermission.mockResolvedValue('denied');
@@ -34,14 +34,14 @@ describe.each([
     return permissions;
   }
 
-  it('is denied after a refusal', async () => {
-    const permissions = await refusePermission();
+  it('is denied after a denied request', async () => {
+    const permissions = await denyRequest();
 
     expect(await permissions.getStatus(name)).toBe('denied');
   });
 
-  it('is granted after a refusal is reversed in the settings', async () => {
-    const permissions = await refusePermission();
+  it('is granted when the settings allow it after a denied request', async () => {
+    const permissions = await denyRequest();
 
     getNativeStatus.mockReturnValue('granted');
 
@@ -78,7 +78,7 @@ describe('notifications', () => {
     );
   });
 
-  it('stays denied at the launch after a refusal', async () => {
+  it('stays denied at the launch after a denied request', async () => {
     setNotificationStatus(AuthorizationStatus.DENIED);
     await createPermissions().requestPermission('notifications');
 

@@ -62,3 +62,15 @@ it('rejects a stop without a recording', async () => {
     'recorder already stopped',
   );
 });
+
+it('stops the recorder again after a failed stop', async () => {
+  nativeSound.stopRecorder
+    .mockClear()
+    .mockRejectedValueOnce(new Error('stop failed'));
+
+  await expect(createVoiceRecorder().stopRecording()).rejects.toThrow(
+    'stop failed',
+  );
+
+  expect(nativeSound.stopRecorder).toHaveBeenCalledTimes(2);
+});

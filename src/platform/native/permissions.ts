@@ -22,13 +22,13 @@ interface Permission {
 
 /**
  * Android reports a permission that was never requested as denied, and it
- * resets a one-time grant. There, only a refusal in this launch is a denial.
+ * resets a one-time grant. There, only a request denied in this launch counts.
  */
 function createCapturePermission(
   getNativeStatus: () => CameraPermissionStatus,
   requestNativePermission: () => Promise<CameraPermissionRequestResult>,
 ): Permission {
-  let wasRefused = false;
+  let wasRequestDenied = false;
   return {
     async getStatus() {
       const nativeStatus = getNativeStatus();
@@ -37,13 +37,13 @@ function createCapturePermission(
       }
       const isDenied =
         Platform.OS === 'android'
-          ? wasRefused
+          ? wasRequestDenied
           : nativeStatus !== 'not-determined';
       return isDenied ? 'denied' : 'undetermined';
     },
     async requestPermission() {
       const status = await requestNativePermission();
-      wasRefused = status === 'denied';
+      wasRequestDenied = status === 'denied';
       return status;
     },
   };

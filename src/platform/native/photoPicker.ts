@@ -1,4 +1,3 @@
-import { MAX_MEDIA_BASE64_LENGTH } from '@pipit/domain/limits';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker } from '../adapters';
 
@@ -22,12 +21,6 @@ export const photoPicker: PhotoPicker = {
     if (!type || !base64) {
       throw new Error(
         `launchImageLibrary returned no image, errorCode ${errorCode}`,
-      );
-    }
-    // The library returns the original of an image that it cannot downscale.
-    if (base64.length > MAX_MEDIA_BASE64_LENGTH) {
-      throw new Error(
-        `base64 length must be at most ${MAX_MEDIA_BASE64_LENGTH}, received ${base64.length}`,
       );
     }
     return {

@@ -20,6 +20,18 @@ async function readFileAsBase64(fileUri: string): Promise<string> {
   return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
 }
 
+/** Resolves to the URI of the recorded file. */
+async function stopRecorder(): Promise<string> {
+  try {
+    return await Sound.stopRecorder();
+  } catch (error) {
+    // Android rejects a stop that precedes the first audio frame, and leaves
+    // its 60 ms progress timer running until the next stop.
+    await Sound.stopRecorder();
+    throw error;
+  }
+}
+
 export function createVoiceRecorder(): VoiceRecorder {
   // The library never deletes a recording, so each one overwrites the first
   // one's file. MainApplication and AppDelegate delete it at the next launch.
@@ -38,7 +50,7 @@ export function createVoiceRecorder(): VoiceRecorder {
     },
     async stopRecording() {
       Sound.removeRecordBackListener();
-      const fileUri = await Sound.stopRecorder();
+      const fileUri = await stopRecorder();
       if (!fileUri.startsWith('file://')) {
         throw new Error(
           `stopRecorder must return a file URI, received "${fileUri}"`,

@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { DateTimePickerProps } from '../../adapters';
 
@@ -17,8 +18,13 @@ export function AndroidDateTimePicker({
   const handleConfirm = useEffectEvent(onConfirm);
   const handleCancel = useEffectEvent(onCancel);
   const getDates = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    // The dialog would otherwise cover an SOS that is presented over its screen.
+    if (!isFocused) {
+      return;
+    }
     DateTimePickerAndroid.open({
       ...getDates(),
       mode,
@@ -29,7 +35,7 @@ export function AndroidDateTimePicker({
     return () => {
       DateTimePickerAndroid.dismiss(mode);
     };
-  }, [mode]);
+  }, [isFocused, mode]);
 
   return null;
 }

@@ -15,7 +15,7 @@ export function createNotificationPresenter(): NotificationPresenter {
   let isServiceEnabled = false;
   let finishServiceTask: (() => void) | undefined;
 
-  // Notifee runs calls on a thread pool, where an SOS could overtake its acknowledgement.
+  // Notifee runs calls on a thread pool, which could reorder an SOS and its acknowledgement.
   async function enqueueOperation(
     operation: () => Promise<unknown>,
   ): Promise<void> {
