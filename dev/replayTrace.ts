@@ -24,10 +24,10 @@ runScript(async () => {
   const content = await readFile(
     path.resolve(process.env.INIT_CWD ?? '', tracePath),
   );
-  const { rows, rejectedRows: unreadableRows } = parseTrace(content);
-  unreadableRows.forEach(printRejectedRow);
+  const { rows, rejectedRows: malformedRows } = parseTrace(content);
+  malformedRows.forEach(printRejectedRow);
   if (rows.length === 0) {
-    throw new Error(`${tracePath} has no readable row`);
+    throw new Error(`${tracePath} has no valid row`);
   }
 
   const { firestore } = await connectAdminToRunningDev();
@@ -38,14 +38,14 @@ runScript(async () => {
     { imei, nickname, simE164: '+15415550170', avatarId: 'rabbit' },
     Date.now(),
   );
-  const refusedRows = await sendTrace(
+  const serverRejectedRows = await sendTrace(
     createWatchApiClient(DEV_ENVIRONMENT, watch),
     rows,
   );
-  refusedRows.forEach(printRejectedRow);
+  serverRejectedRows.forEach(printRejectedRow);
 
-  const acceptedCount = rows.length - refusedRows.length;
-  const rowCount = rows.length + unreadableRows.length;
+  const acceptedCount = rows.length - serverRejectedRows.length;
+  const rowCount = rows.length + malformedRows.length;
   console.log(
     `Accepted ${acceptedCount} of ${rowCount} rows for the new watch "${nickname}" of ${PRIMARY_GUARDIAN.email}`,
   );

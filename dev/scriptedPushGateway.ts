@@ -2,7 +2,7 @@ import type { WithId } from '@pipit/domain/types/common';
 import type { PushMessage } from '@pipit/domain/types/user';
 import type { PushGateway, PushTarget } from '../src/platform/push';
 
-export interface ScriptedPushGateway extends PushGateway {
+interface ScriptedPushGateway extends PushGateway {
   emitMessage(message: WithId<PushMessage>): void;
   /** With no listener yet, target is delivered to the first one, as on a cold start. */
   emitOpen(target: PushTarget): void;

@@ -1,3 +1,4 @@
+import { emulators } from '../firebase.dev.json';
 import { connectAdmin } from './backend/connectAdmin';
 import { startEmulators } from './backend/startEmulators';
 import { startScheduler } from './backend/startScheduler';
@@ -33,9 +34,11 @@ async function stopDev(exitCode: number): Promise<void> {
 }
 
 function startMetro(): Promise<RunningServer> {
+  // A debug build reaches Metro and the emulators at the same address.
+  const { host } = emulators.functions;
   return startProcess({
     command: 'react-native',
-    args: ['start', `--host=${LOOPBACK_HOST}`, `--port=${METRO_PORT}`],
+    args: ['start', `--host=${host}`, `--port=${METRO_PORT}`],
     logPath: 'build/metro.log',
     readyMessage: 'Dev server ready',
   });

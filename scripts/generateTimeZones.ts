@@ -1,3 +1,4 @@
+// Regenerates the bundled time zone list: npx tsx scripts/generateTimeZones.ts
 import { readFileSync, writeFileSync } from 'node:fs';
 
 /** Part of the IANA time zone database, which is in the public domain. */

@@ -22,7 +22,7 @@ export interface RejectedRow {
   reason: string;
 }
 
-export interface Trace {
+interface Trace {
   rows: TraceRow[];
   rejectedRows: RejectedRow[];
 }
@@ -98,7 +98,7 @@ function parseRows([header, ...records]: CsvRecord[]): Trace {
   return trace;
 }
 
-/** Parses a CSV trace. Lines above the header are ignored, and an unreadable row is rejected alone. */
+/** Parses a CSV trace. Lines above the header are ignored, and a malformed row is rejected alone. */
 export function parseTrace(content: Buffer): Trace {
   for (const delimiter of DELIMITERS) {
     const records = readRecords(content, delimiter);

@@ -74,8 +74,8 @@ function findSampleAt(samples: Sample[], time: EpochMs): Sample {
   return samples.findLast(sample => sample.time <= time) ?? samples[0];
 }
 
-/** Makes each alert read as if it had been reported and received at once, and acknowledges each SOS. */
-async function closeAlerts(
+/** Sets each alert's createdAt to occurredAt, marks it received, and acknowledges each SOS. */
+async function backdateAlerts(
   dependencies: Dependencies,
   watchRef: WatchRef,
   samples: Sample[],
@@ -123,7 +123,7 @@ export async function seedHistory(
       report,
     );
   }
-  await closeAlerts(dependencies, watch.watchRef, samples);
+  await backdateAlerts(dependencies, watch.watchRef, samples);
   // Otherwise the unconfirmed pushes of past alerts would fall back to SMS.
   await Promise.all(
     (['notifications', 'deliveries'] as const).map(name =>

@@ -2,7 +2,7 @@ import type { Downlink } from '@pipit/domain/types/watchApi';
 import type { WatchApiClient } from './watchApiClient';
 import { isReachable, type WatchState } from './watchState';
 
-export interface DownlinkPoller {
+interface DownlinkPoller {
   /** Polls until a request fails or the watch is unreachable. Has no effect while already polling. */
   startPolling(): Promise<void>;
   abortPoll(): void;

@@ -12,8 +12,8 @@ import type { WatchState } from './watchState';
 const WALK_SPEED_M_PER_S = 20;
 const WALK_FIX_INTERVAL_MS = 2 * SECOND_MS;
 /** About 12 m. */
-const PACING_STEP_DEGREES = 0.00012;
-const PACING_TURN_RADIANS = Math.PI / 4;
+const LIVE_DRIFT_STEP_DEGREES = 0.00012;
+const LIVE_DRIFT_TURN_RADIANS = Math.PI / 4;
 
 export interface LocationTracker {
   recordFix(): ReportedFix;
@@ -28,12 +28,14 @@ export function createLocationTracker(state: WatchState): LocationTracker {
   let lastFixPosition = state.position;
   let headingRadians = 0;
 
-  /** Moves a child who is not on a walk around a small octagon, so that live tracking shows movement. */
-  function advancePacing(): void {
-    headingRadians += PACING_TURN_RADIANS;
+  /** Moves a stationary watch along a small octagon, so that live tracking shows movement. */
+  function applyLiveDrift(): void {
+    headingRadians += LIVE_DRIFT_TURN_RADIANS;
     state.position = {
-      lat: state.position.lat + PACING_STEP_DEGREES * Math.cos(headingRadians),
-      lng: state.position.lng + PACING_STEP_DEGREES * Math.sin(headingRadians),
+      lat:
+        state.position.lat + LIVE_DRIFT_STEP_DEGREES * Math.cos(headingRadians),
+      lng:
+        state.position.lng + LIVE_DRIFT_STEP_DEGREES * Math.sin(headingRadians),
     };
   }
 
@@ -41,7 +43,7 @@ export function createLocationTracker(state: WatchState): LocationTracker {
     recordFix() {
       const isLive = state.config && isLiveTracking(state.config, Date.now());
       if (isLive && state.position === lastFixPosition) {
-        advancePacing();
+        applyLiveDrift();
       }
       if (!isSameDay(lastFixTime, Date.now())) {
         state.steps = 0;

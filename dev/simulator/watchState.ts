@@ -39,7 +39,7 @@ export interface WatchState extends WatchHardware {
   reportError: string | null;
 }
 
-/** What a child, or the watch's surroundings, can do to a watch. */
+/** The key presses and hardware changes that a simulated watch accepts. */
 export interface WatchControls {
   pressSosKey(): void;
   /** Confirms a pending pairing or stops the ring; otherwise places a call. */

@@ -3,7 +3,7 @@ import type { FeatureCollection, Geometry, Position } from 'geojson';
 
 export type AreaKind = 'park' | 'water' | 'school' | 'commercial' | 'building';
 export type RoadKind = 'street' | 'avenue';
-export type LandmarkCategory = 'school' | 'park' | 'civic';
+type LandmarkCategory = 'school' | 'park' | 'civic';
 
 interface FeatureProperties {
   kind: AreaKind | RoadKind | 'route' | 'landmark' | 'streetLabel';

@@ -13,6 +13,7 @@ import type { MapPalette } from './palettes';
 export const LANDMARK_FONT = '600 11px Inter';
 export const STREET_FONT = '500 9.5px Inter';
 const LINE_HEIGHT_PX = 14;
+const LABEL_GAP_PX = 8;
 const MIN_LABELLED_WIDTH_PX = 200;
 
 /** In order of priority. */
@@ -24,7 +25,7 @@ const LABELS = [...getFeatures('landmark'), ...getFeatures('streetLabel')].map(
     font: category ? LANDMARK_FONT : STREET_FONT,
     minZoom: category ? 13 : 14.5,
     // A half turn keeps the text of a steep street upright.
-    angle:
+    angleRadians:
       ((rotationDeg < -90 ? rotationDeg + 180 : rotationDeg) * Math.PI) / 180,
   }),
 );
@@ -43,9 +44,13 @@ function getMarkerBounds(map: LeafletMap): Bounds[] {
   return markerBounds;
 }
 
-function getTextBounds(center: Point, width: number, angle: number): Bounds {
-  const cosine = Math.abs(Math.cos(angle));
-  const sine = Math.abs(Math.sin(angle));
+function getTextBounds(
+  center: Point,
+  width: number,
+  angleRadians: number,
+): Bounds {
+  const cosine = Math.abs(Math.cos(angleRadians));
+  const sine = Math.abs(Math.sin(angleRadians));
   const halfSize = point(
     width * cosine + LINE_HEIGHT_PX * sine,
     width * sine + LINE_HEIGHT_PX * cosine,
@@ -75,13 +80,20 @@ export function drawLabels(
   context.lineWidth = 2.5;
   context.strokeStyle = palette.labels.halo;
 
-  for (const { name, coordinate, colorName, font, minZoom, angle } of LABELS) {
+  for (const {
+    name,
+    coordinate,
+    colorName,
+    font,
+    minZoom,
+    angleRadians,
+  } of LABELS) {
     context.font = font;
     const center = map.latLngToContainerPoint(coordinate);
     const textBounds = getTextBounds(
       center,
-      context.measureText(name).width + 8,
-      angle,
+      context.measureText(name).width + LABEL_GAP_PX,
+      angleRadians,
     );
     if (
       map.getZoom() >= minZoom &&
@@ -91,7 +103,7 @@ export function drawLabels(
       occupiedBounds.push(textBounds);
       context.save();
       context.translate(center.x, center.y);
-      context.rotate(angle);
+      context.rotate(angleRadians);
       context.fillStyle = palette.labels[colorName];
       context.strokeText(name, 0, 0);
       context.fillText(name, 0, 0);

@@ -58,7 +58,7 @@ function PermissionPrompt({
   );
 }
 
-/** What a phone's operating system draws above the app. */
+/** Renders the system bars, notification banner and permission prompt above the app. */
 export function SystemOverlay(): ReactElement {
   const { banner, permissionPrompt, settings } = usePhoneState();
   return (
