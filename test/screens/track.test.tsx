@@ -68,6 +68,16 @@ it('excludes the fixes just outside the local day', async () => {
   expect(await screen.findByText('Seen here at 12:00 AM')).toBeVisible();
 });
 
+it('returns to today from an empty day', async () => {
+  await renderYesterdaysTrack([]);
+
+  await pressButton('Go to today');
+
+  expect(
+    screen.getByRole('button', { name: 'Choose a day, Today' }),
+  ).toBeVisible();
+});
+
 it('limits the date picker to the last 30 days', async () => {
   await renderYesterdaysTrack([]);
 
@@ -86,7 +96,7 @@ it('re-renders neither the screen nor the full polyline in 30 frames of a 14,400
     View: jest.fn(({ children }) => children),
     Polyline: jest.fn(() => null),
     Marker: jest.fn(() => null),
-    Circle: () => null,
+    Circle: jest.fn(() => null),
   };
   await renderYesterdaysTrack(buildDenseDay(), { map });
   await pressControl('radio', '×16');
@@ -95,7 +105,7 @@ it('re-renders neither the screen nor the full polyline in 30 frames of a 14,400
     () => map.Polyline.mock.lastCall[0].coordinates.length < 14_400,
   );
 
-  jest.clearAllMocks();
+  Object.values(map).forEach(component => component.mockClear());
   await waitUntil(() => map.Marker.mock.calls.length >= 30);
 
   const coordinateCounts = map.Polyline.mock.calls.map(

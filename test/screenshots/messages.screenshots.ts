@@ -113,7 +113,7 @@ it('composer', async () => {
       ],
     },
   });
-  await expectVisible(page.getByText('holds messages'));
+  await expectVisible(page.getByText('Messages wait'));
   await captureState(page, 'messages/school-mode-long-name', {
     includesSmallPhone: true,
   });

@@ -9,6 +9,7 @@ import { setAirplaneMode } from '../support/browser/phone';
 import { getTrackMap, openYesterdaysTrack } from '../support/browser/track';
 import {
   addSchoolDay,
+  buildDenseDay,
   buildSchoolDay,
   getYesterdayTime,
 } from '../support/fixtures/tracks';
@@ -44,6 +45,11 @@ it('replay', async () => {
 
   await getButton(page, 'Play').click();
   await captureState(page, 'track/playing');
+
+  await getButton(page, /^School/).click();
+  await getTrackMap(page).hover();
+  await page.mouse.wheel(0, 240);
+  await captureState(page, 'track/zoomed-out');
 });
 
 it('gap, outlier and long name', async () => {
@@ -69,6 +75,17 @@ it('gap, outlier and long name', async () => {
     .last()
     .click();
   await captureState(page, 'track/long-name', { includesSmallPhone: true });
+});
+
+it('14,400 fixes without a stop', async () => {
+  const { page } = await openTrack(buildDenseDay());
+  await expectVisible(page.getByText('On the move'));
+  await page
+    .getByRole('slider', { name: 'Time of day' })
+    .click({ position: { x: 240, y: 20 } });
+  await page.getByRole('radio', { name: '×16' }).click();
+  await getButton(page, 'Play').click();
+  await captureState(page, 'track/no-stops');
 });
 
 it('single fix, empty day and date picker', async () => {

@@ -2,6 +2,8 @@ import type { ScreenPoint, Size } from './viewport';
 
 /** The distance from a pin's center to the near edge of its label. */
 const LABEL_OFFSET = 13;
+/** Clears the child's marker when that is on the pin. */
+const FAR_LABEL_OFFSET = 27;
 const MIN_LABEL_SPACING = 2;
 
 export type Rectangle = ScreenPoint & Size;
@@ -32,20 +34,21 @@ function listCandidateFrames(
 ): Rectangle[] {
   const maxX = bounds.width - width;
   const maxY = bounds.height - height;
-  const centeredX = Math.max(0, Math.min(maxX, pin.x - width / 2));
-  const centeredY = pin.y - height / 2;
-  const belowY = pin.y + LABEL_OFFSET;
-  const aboveY = pin.y - LABEL_OFFSET - height;
-  const diagonalOrigins = [belowY, aboveY].flatMap(y => [
-    { x: pin.x - LABEL_OFFSET, y },
-    { x: pin.x + LABEL_OFFSET - width, y },
-  ]);
+  const listOriginsAtY = (y: number): ScreenPoint[] =>
+    [width / 2, LABEL_OFFSET, width - LABEL_OFFSET].map(pinInset => ({
+      x: Math.max(0, Math.min(maxX, pin.x - pinInset)),
+      y,
+    }));
+  const listSideOrigins = (offset: number): ScreenPoint[] =>
+    [pin.x + offset, pin.x - offset - width].map(x => ({
+      x,
+      y: pin.y - height / 2,
+    }));
   return [
-    { x: centeredX, y: belowY },
-    { x: pin.x + LABEL_OFFSET, y: centeredY },
-    { x: pin.x - LABEL_OFFSET - width, y: centeredY },
-    { x: centeredX, y: aboveY },
-    ...diagonalOrigins,
+    ...listOriginsAtY(pin.y + LABEL_OFFSET),
+    ...listSideOrigins(LABEL_OFFSET),
+    ...listOriginsAtY(pin.y - LABEL_OFFSET - height),
+    ...listSideOrigins(FAR_LABEL_OFFSET),
   ]
     .filter(({ x, y }) => x >= 0 && x <= maxX && y >= 0 && y <= maxY)
     .map(origin => ({ ...origin, width, height }));

@@ -57,7 +57,7 @@ export function useVoiceRecording(watchId: string): VoiceRecording {
     if ((await outcome) === 'discard') {
       return;
     }
-    if (recording.durationS === 0) {
+    if (!recording) {
       showToast(
         'That was too short. Hold the button while you speak.',
         'danger',

@@ -25,8 +25,8 @@ export const INITIAL_PROGRESS: CaptureProgress = {
 export interface VoiceCapture {
   /** Can be called at any time, and more than once. */
   stopCapture: () => void;
-  /** Resolves after the capture has stopped. Rejects if the recorder fails. */
-  result: Promise<Recording>;
+  /** Resolves after the capture has stopped, to null if it lasted under 0.5 s. Rejects if the recorder fails. */
+  result: Promise<Recording | null>;
 }
 
 /** Records until stopCapture is called or MAX_VOICE_DURATION_S has elapsed. */
@@ -40,7 +40,7 @@ export function startCapture(
     stopCapture = resolve;
   });
 
-  async function recordClip(): Promise<Recording> {
+  async function recordClip(): Promise<Recording | null> {
     onProgress(progress);
     await recorder.startRecording(({ elapsedMs, level }) => {
       progress = {
@@ -54,11 +54,17 @@ export function startCapture(
       }
     });
     await stopRequest;
-    const clip = await recorder.stopRecording();
-    onProgress({ ...progress, isStopped: true });
+    progress = { ...progress, isStopped: true };
+    onProgress(progress);
+    const durationS = Math.round(progress.elapsedMs / SECOND_MS);
+    if (durationS === 0) {
+      // Android's recorder rejects when it is stopped before it has any audio.
+      await recorder.stopRecording().catch(() => {});
+      return null;
+    }
     return {
-      clip,
-      durationS: Math.round(progress.elapsedMs / SECOND_MS),
+      clip: await recorder.stopRecording(),
+      durationS,
       levels: downsampleLevels(progress.levels, MAX_WAVEFORM_LEVELS).map(
         level => Number(level.toFixed(2)),
       ),

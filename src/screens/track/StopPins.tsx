@@ -1,6 +1,6 @@
 import { layOutLabels, type Rectangle } from '@pipit/domain/track/labelLayout';
 import { interpolateTrack } from '@pipit/domain/track/playback';
-import { groupStops } from '@pipit/domain/track/stopGroups';
+import { groupStops, type StopGroup } from '@pipit/domain/track/stopGroups';
 import type { TrackPoint } from '@pipit/domain/track/stops';
 import type { Projection, ScreenPoint } from '@pipit/domain/track/viewport';
 import type { Coordinate } from '@pipit/domain/types/common';
@@ -41,12 +41,18 @@ interface StopPinsProps {
   projection: Projection;
 }
 
-/** One pin per stop location. Where labels would overlap, the longer stop keeps its label. */
+/** One pin per stop location. If not all labels fit, the selected and the longest stops keep theirs. */
 export function StopPins({
   replay: { track, timeline, selectedEntry, selectEntry },
   projection: { size, projectCoordinate },
 }: StopPinsProps): ReactNode {
-  const labels = groupStops(timeline).map(group => ({
+  const groups = groupStops(timeline);
+  const isSelected = ({ stops }: StopGroup): boolean =>
+    stops.some(stop => stop === selectedEntry);
+  const labels = [
+    ...groups.filter(isSelected),
+    ...groups.filter(group => !isSelected(group)),
+  ].map(group => ({
     group,
     pin: projectCoordinate(group.coordinate),
     size: estimateLabelSize(group),
@@ -73,7 +79,7 @@ export function StopPins({
         key={stops[0].id}
         group={group}
         labelFrame={frame && translateFrame(frame, { x: -pin.x, y: -pin.y })}
-        isSelected={selectedIndex >= 0}
+        isSelected={isSelected(group)}
         // Each press selects the group's next stop.
         onPress={() => selectEntry(stops[(selectedIndex + 1) % stops.length])}
       />

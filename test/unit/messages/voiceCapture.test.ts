@@ -47,6 +47,17 @@ it('stops the recorder once when stopCapture is called twice during start-up', a
   expect(stopRecording).toHaveBeenCalledTimes(1);
 });
 
+it('resolves to null under 0.5 s, even if the recorder then fails to stop', async () => {
+  const { reportProgress, stopCapture, stopRecording, result } =
+    startFakeCapture();
+  stopRecording.mockRejectedValue(new Error('stop failed'));
+
+  reportProgress({ elapsedMs: 120, level: 0.5 });
+  stopCapture();
+
+  expect(await result).toBeNull();
+});
+
 it('rejects when the recorder fails to start', async () => {
   const { result } = startFakeCapture(
     jest.fn().mockRejectedValue(new Error('Microphone in use')),
