@@ -7,7 +7,11 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import {
+  inMemoryPersistence,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
 import { disableNetwork, terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { persistStore } from 'redux-persist';
@@ -48,7 +52,8 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
-  for (const { firestore } of backends.splice(0)) {
+  for (const { auth, firestore } of backends.splice(0)) {
+    await signOut(auth);
     await terminate(firestore);
     await deleteApp(firestore.app);
   }
