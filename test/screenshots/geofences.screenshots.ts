@@ -56,12 +56,10 @@ it('a new geofence', async () => {
   await page
     .getByRole('slider', { name: 'Radius' })
     .click({ position: { x: 45, y: 22 } });
-  await page
-    .getByTestId('geofence-handle')
-    .dragTo(page.locator('body'), {
-      targetPosition: { x: 150, y: 300 },
-      steps: 5,
-    });
+  await page.getByTestId('geofence-handle').dragTo(page.locator('body'), {
+    targetPosition: { x: 150, y: 300 },
+    steps: 5,
+  });
   await expectVisible(page.getByText('300 m'));
   await captureState(page, 'geofences/dragged-with-paused-arrival');
 

@@ -20,7 +20,7 @@ export function NoPositionNotice({
   const isCompact = useIsCompactWindow();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <HeroIcon icon={MapPinOff} tone={tone} size={isCompact ? 60 : 120} />
+      <HeroIcon icon={MapPinOff} tone={tone} />
       <Text
         variant={isCompact ? 'secondary' : 'body'}
         color="textSecondary"

@@ -47,12 +47,12 @@ function SosDetail({ alert }: { alert: WatchAlert }): ReactNode {
           watchId={alert.watchId}
           position={position}
           tracking={tracking}
-          hasCaption={!isCompact}
+          isCompact={isCompact}
         />
       ) : (
         <NoPositionNotice
           tone="danger"
-          message="The watch hasn’t sent a position. Calling is the fastest way to learn more."
+          message="The watch hasn’t sent a position. Call it to learn more."
         />
       )}
       <MapPanel

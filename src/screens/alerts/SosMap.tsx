@@ -17,7 +17,8 @@ import { useCircleRegion } from '../../hooks/useCircleRegion';
 import type { MapPadding } from '../../platform/map';
 import { radii, spacing } from '../../theme/tokens';
 
-const MIN_VIEWPORT_RADIUS_M = 160;
+const MIN_SURROUNDINGS_RADIUS_M = 140;
+const COMPACT_SURROUNDINGS_RADIUS_M = 50;
 const VIEWPORT_SCALE = 1.15;
 /** The marker extends above its coordinate by this much. */
 const MARKER_HEIGHT = 64;
@@ -32,27 +33,29 @@ interface SosMapProps {
   watchId: string;
   position: AlertPosition;
   tracking: SosTracking;
-  /** False where the map is so short that the caption would cover the marker. */
-  hasCaption: boolean;
+  /** A short map omits the caption, which would cover the marker, and does not zoom out to the trail. */
+  isCompact: boolean;
 }
 
 export function SosMap({
   watchId,
   position,
   tracking,
-  hasCaption,
+  isCompact,
 }: SosMapProps): ReactNode {
   const { map } = useAdapters();
   const { colors } = useTheme();
   const { trail, isLive, trackingLabel, headline } = tracking;
-  const extentM = Math.max(
-    position.accuracyM,
-    ...trail.map(point => getDistanceM(point, position)),
-  );
+  const surroundingsRadiusM = isCompact
+    ? COMPACT_SURROUNDINGS_RADIUS_M
+    : Math.max(
+        MIN_SURROUNDINGS_RADIUS_M,
+        ...trail.map(point => getDistanceM(point, position)),
+      );
   const { region, stopFollowing, resumeFollowing } = useFollowedRegion(
     useCircleRegion(
       position,
-      Math.max(MIN_VIEWPORT_RADIUS_M, extentM * VIEWPORT_SCALE),
+      Math.max(surroundingsRadiusM, position.accuracyM) * VIEWPORT_SCALE,
     ),
   );
   return (
@@ -80,7 +83,7 @@ export function SosMap({
           label="Center the map"
           onPress={resumeFollowing}
         />
-        {hasCaption && (
+        {!isCompact && (
           <MapCaption
             icon={isLive ? Radio : Clock}
             tone={isLive ? 'danger' : 'neutral'}

@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { radii } from '../../theme/tokens';
 
 const PULSE_DURATION_MS = 800;
-const PULSE_SCALE = 1.14;
+const PULSE_SCALE = 1.1;
 
 interface SosRingsProps {
   ringWidth: number;

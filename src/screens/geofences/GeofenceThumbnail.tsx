@@ -42,6 +42,8 @@ export function GeofenceThumbnail({
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.inset,
     overflow: 'hidden',
   },
