@@ -23,7 +23,8 @@ const zones = readFileSync(ZONE_TABLE_PATH, 'utf8')
       // ICU resolves a renamed zone to its former name.
       formerName: formatter.resolvedOptions().timeZone,
     };
-  });
+  })
+  .sort((first, second) => first.country.localeCompare(second.country, 'en'));
 
 const zonesByRegion: Record<string, string[]> = {};
 for (const { timeZone, country, genericName } of zones) {

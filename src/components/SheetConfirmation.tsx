@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
 import { Button } from './Button';
 import type { ConfirmDialog } from './ConfirmDialog';
 import { HeroIcon } from './HeroIcon';
@@ -19,7 +20,7 @@ export function SheetConfirmation(
         message={message}
       />
       {props.children}
-      <View>
+      <View style={styles.buttons}>
         <Button
           label={props.confirmLabel}
           variant={tone}
@@ -36,3 +37,7 @@ export function SheetConfirmation(
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: spacing.sm, gap: spacing.xs },
+});

@@ -6,7 +6,7 @@ const OWN_ADVICE = {
 };
 
 const OTHER_GUARDIAN_ADVICE = {
-  push: 'Their app may be closed or offline. Ask them to open Pipit and allow its notifications.',
+  push: 'Ask them to open Pipit and allow its notifications. An iPhone relies on the text while Pipit is closed.',
   noNumber:
     'Ask them to add their number under Account, so an SOS reaches them when Pipit is closed.',
 };

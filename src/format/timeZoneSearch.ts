@@ -8,17 +8,20 @@ export interface TimeZoneOption {
   /** "India" or "United States, Pacific Time" */
   region: string;
   country: string;
+  /** True for the first zone of its region, such as New York for Eastern Time. */
+  isMainZone: boolean;
   searchWords: string[];
 }
 
-/** Lists preferredTimeZones, then the other zones of their countries, then the rest by country code. */
+/** Lists preferredTimeZones, then the main zones of their countries, then the rest by country. */
 export function listTimeZoneOptions(
   preferredTimeZones: string[],
 ): TimeZoneOption[] {
   const options = Object.entries(timeZones.zonesByRegion).flatMap(
     ([region, zones]) =>
-      zones.map(timeZone => ({
+      zones.map((timeZone, index) => ({
         timeZone,
+        isMainZone: index === 0,
         city: formatTimeZoneCity(timeZone),
         region,
         country: region.split(',')[0],
@@ -31,8 +34,10 @@ export function listTimeZoneOptions(
     const [currentName] = getTimeZoneNames(preferredTimeZone);
     return options.filter(({ timeZone }) => timeZone === currentName);
   });
-  const domesticOptions = options.filter(({ country }) =>
-    preferredOptions.some(preferred => preferred.country === country),
+  const domesticOptions = options.filter(
+    ({ country, isMainZone }) =>
+      isMainZone &&
+      preferredOptions.some(preferred => preferred.country === country),
   );
   return [...new Set([...preferredOptions, ...domesticOptions, ...options])];
 }

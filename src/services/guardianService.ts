@@ -1,7 +1,13 @@
 import type { CallableRequest } from '@pipit/domain/types/callables';
 import type { WithId } from '@pipit/domain/types/common';
 import type { Guardianship } from '@pipit/domain/types/family';
-import { collection, query, where, type Unsubscribe } from 'firebase/firestore';
+import {
+  collection,
+  getDocsFromServer,
+  query,
+  where,
+  type Unsubscribe,
+} from 'firebase/firestore';
 import type { Session } from './backend';
 import { callFunction } from './callFunction';
 import { subscribeToQuery, type Observer } from './snapshots';
@@ -21,17 +27,39 @@ export function subscribeToOwnGuardianships(
   );
 }
 
-export function subscribeToWatchGuardianships(
-  { firestore }: Session,
+/** Reads the user's guardianship into the SDK's cache, so that subscribeToOwnGuardianships emits any change. */
+async function refreshOwnGuardianship(
+  { firestore, userId }: Session,
   watchId: string,
-  observer: GuardianshipObserver,
+): Promise<void> {
+  await getDocsFromServer(
+    query(
+      collection(firestore, 'guardianships'),
+      where('userId', '==', userId),
+      where('watchId', '==', watchId),
+    ),
+  );
+}
+
+export function subscribeToWatchGuardianships(
+  session: Session,
+  watchId: string,
+  { onData, onError }: GuardianshipObserver,
 ): Unsubscribe {
   return subscribeToQuery(
     query(
-      collection(firestore, 'guardianships'),
+      collection(session.firestore, 'guardianships'),
       where('watchId', '==', watchId),
     ),
-    observer,
+    {
+      onData,
+      onError(error) {
+        // When access ends, this denial can arrive without the snapshot that reports
+        // the removal. A failed refresh is repeated with the caller's next retry.
+        refreshOwnGuardianship(session, watchId).catch(() => {});
+        onError(error);
+      },
+    },
   );
 }
 

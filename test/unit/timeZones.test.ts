@@ -39,13 +39,14 @@ describe('time zone search', () => {
     expect(option.timeZone).toBe(expected);
   });
 
-  it('lists the preferred zones, then the other zones of their countries', () => {
+  it('lists the preferred zones, then the main zones of their countries', () => {
     const options = listTimeZoneOptions(['Asia/Calcutta', 'America/Denver']);
 
-    expect(options.slice(0, 3).map(({ city }) => city)).toEqual([
+    expect(options.slice(0, 4).map(({ city }) => city)).toEqual([
       'Kolkata',
       'Denver',
       'New York',
+      'Chicago',
     ]);
   });
 });

@@ -4,7 +4,7 @@ import { useAction, type Action } from '../useAction';
 import { useSession } from '../useSession';
 import { useNickname } from '../useWatch';
 
-// WatchGuard closes the watch's screens when either action succeeds.
+// WatchGuard closes the watch's screens and shows a toast when either action succeeds.
 
 export function useUnpairWatch(watchId: string): Action {
   const session = useSession();
@@ -15,10 +15,7 @@ export function useUnpairWatch(watchId: string): Action {
 
 export function useLeaveWatch(watchId: string): Action {
   const session = useSession();
-  return useAction(
-    () => removeGuardian(session, { watchId, userId: session.userId }),
-    {
-      successMessage: `You’re no longer ${useNickname(watchId)}’s guardian`,
-    },
+  return useAction(() =>
+    removeGuardian(session, { watchId, userId: session.userId }),
   );
 }

@@ -23,7 +23,7 @@ type BadgesByStatus = Record<ChannelStatus, ComponentProps<typeof Badge>>;
 
 const PUSH_BADGES: BadgesByStatus = {
   untested: { label: 'App not tested' },
-  pending: { label: 'Waiting for the app', icon: Clock, tone: 'info' },
+  pending: { label: 'Waiting for app', icon: Clock, tone: 'info' },
   succeeded: { label: 'App got it', icon: Check, tone: 'success' },
   failed: { label: 'App didn’t get it', icon: CircleAlert, tone: 'warning' },
 };

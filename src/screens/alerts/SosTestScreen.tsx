@@ -87,7 +87,8 @@ function SendButton({
         <Banner
           icon={CircleAlert}
           tone={sending.failureReason === 'rate_limited' ? 'warning' : 'danger'}
-          title={sending.errorMessage}
+          title="Couldn’t send the test"
+          message={sending.errorMessage}
         />
       )}
       <Button

@@ -34,7 +34,7 @@ export function AllowedCallersScreen({
       <FamilyLoader watchId={watchId}>
         <Introduction
           image={<HeroIcon icon={ShieldCheck} tone="success" />}
-          title="No calls from strangers"
+          title="Choose who can call"
           message="For an hour after an SOS anyone can call, so emergency services get through."
         />
         <SettingToggleCard

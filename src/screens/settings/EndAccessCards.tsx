@@ -17,7 +17,7 @@ export function UnpairCard({ watchId }: { watchId: string }): ReactNode {
       icon={Unlink}
       label="Unpair watch"
       title={`Unpair ${useNickname(watchId)}’s watch?`}
-      message="Every guardian loses access, and its SOS key will alert no one. Its tracks, messages, fences and alerts are deleted for good."
+      message="Its SOS key will alert no one, and every guardian loses access. All tracks, messages, fences and alerts are deleted for good."
       confirmLabel="Unpair and delete"
       action={useUnpairWatch(watchId)}
     />

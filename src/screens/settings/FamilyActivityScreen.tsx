@@ -75,9 +75,9 @@ function NoActivity({ activity }: { activity: FamilyActivity }): ReactNode {
     case 'ready':
       return (
         <EmptyState
-          image={<HeroIcon icon={History} size={120} />}
+          image={<HeroIcon icon={History} tone="info" size={120} />}
           title="No activity yet"
-          message="You’ll see here who listened, joined, left, changed a contact or acknowledged an SOS."
+          message="See who listened, joined, left, changed a setting or acknowledged an SOS."
         />
       );
   }

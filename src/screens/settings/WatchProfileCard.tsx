@@ -1,8 +1,9 @@
 import { formatPhoneNumber } from '@pipit/domain/input/phoneNumber';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WatchAvatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { EditButton } from '../../components/EditButton';
@@ -10,19 +11,18 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useIsPrimaryGuardian, useWatch } from '../../hooks/useWatch';
 
+/** In a narrower window, the Edit label would wrap the phone number. */
+const MIN_WIDTH_FOR_EDIT_LABEL = 350;
+
 export function WatchProfileCard({ watchId }: { watchId: string }): ReactNode {
-  const navigation = useNavigation();
   const { nickname, simE164, online } = useWatch(watchId);
-  const isPrimary = useIsPrimaryGuardian(watchId);
-  const openProfile = (): void =>
-    navigation.navigate('WatchProfile', { watchId });
   return (
     <Card style={styles.card}>
-      <WatchAvatar watchId={watchId} size={60} isOnline={online} />
+      <WatchAvatar watchId={watchId} size={58} isOnline={online} />
       <View style={styles.text}>
         <Text
           variant="title"
-          numberOfLines={2}
+          numberOfLines={1}
           aria-label={`${nickname}, ${online ? 'online' : 'offline'}`}
         >
           {nickname}
@@ -31,17 +31,36 @@ export function WatchProfileCard({ watchId }: { watchId: string }): ReactNode {
           {formatPhoneNumber(simE164)}
         </Text>
       </View>
-      {isPrimary ? (
-        <EditButton accessibilityLabel="Edit profile" onPress={openProfile} />
-      ) : (
-        <IconButton
-          icon={ChevronRight}
-          label="View profile"
-          variant="plain"
-          onPress={openProfile}
-        />
-      )}
+      <ProfileButton watchId={watchId} />
     </Card>
+  );
+}
+
+function ProfileButton({ watchId }: { watchId: string }): ReactNode {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isPrimary = useIsPrimaryGuardian(watchId);
+  const openProfile = (): void =>
+    navigation.navigate('WatchProfile', { watchId });
+  if (!isPrimary) {
+    return (
+      <IconButton
+        icon={ChevronRight}
+        label="View profile"
+        variant="tinted"
+        onPress={openProfile}
+      />
+    );
+  }
+  return width / fontScale < MIN_WIDTH_FOR_EDIT_LABEL ? (
+    <IconButton
+      icon={Pencil}
+      label="Edit profile"
+      variant="tinted"
+      onPress={openProfile}
+    />
+  ) : (
+    <EditButton accessibilityLabel="Edit profile" onPress={openProfile} />
   );
 }
 
