@@ -53,6 +53,31 @@ it.each([
   },
 );
 
+it.each([
+  '2027-01-11T18:00:00+02:00',
+  '2027-01-11T21:30:00+0530',
+  '2027-01-11T08:00:00-08',
+])('reads the offset of %s', recordedAt => {
+  const { fixes } = parseReport(
+    { fixes: [buildFix(CURRENT_TIME, { recordedAt })] },
+    CURRENT_TIME,
+  );
+
+  expect(fixes[0].recordedAt.toMillis()).toBe(CURRENT_TIME);
+});
+
+it.each([
+  ['audio/AMR', 'audio/amr'],
+  ['audio/mp4; codecs="mp4a.40.2"', 'audio/mp4; codecs="mp4a.40.2"'],
+])('accepts the mimeType %s as %s', (mimeType, expectedMimeType) => {
+  const { voiceMessages } = parseReport(
+    { voiceMessages: [buildVoiceMessage({ mimeType })] },
+    CURRENT_TIME,
+  );
+
+  expect(voiceMessages).toMatchObject([{ mimeType: expectedMimeType }]);
+});
+
 it('keeps a fix whose step count is invalid', () => {
   const report = parseReport(
     { fixes: [buildFix(CURRENT_TIME, { steps: -1 })] },
@@ -131,17 +156,41 @@ describe('an SOS', () => {
     expect(parseSos({ occurredAt }).occurredAt).toBe(CURRENT_TIME);
   });
 
-  it.each([undefined, '', 7, 'a/b', {}])(
-    'with id %j gets a derived id that is stable across resends',
-    id => {
-      const fields = { id, occurredAt: '2027-01-11T15:59:00Z' };
+  it.each([
+    ['version 1', 'c232ab00-9414-11ec-b3c8-9f6bdeced846'],
+    ['version 7', '017F22E2-79B0-7CC3-98C4-DC0C0C07398F'],
+    ['no version', '7c1e5a02-93d4-e6b1-2f80-5d3c9a41b7e6'],
+  ])('keeps a UUID of %s as its id', (_description, id) => {
+    expect(parseSos({ id }).id).toBe(id);
+  });
 
-      expect(parseSos(fields).id).toMatch(/^[\da-f]{32}$/);
-      expect(parseSos(fields, CURRENT_TIME + HOUR_MS).id).toBe(
-        parseSos(fields).id,
-      );
-    },
-  );
+  it('is distinct from an event of another type with the same counter and time', () => {
+    const events = [
+      buildEvent('sos', CURRENT_TIME, { id: '1' }),
+      buildEvent('wrist_removed', CURRENT_TIME, { id: '1' }),
+    ];
+
+    expect(parseReport({ events }, CURRENT_TIME).events).toMatchObject([
+      { type: 'sos' },
+      { type: 'wrist_removed' },
+    ]);
+  });
+
+  it.each([
+    undefined,
+    '',
+    7,
+    'a/b',
+    {},
+    '00000000-0000-0000-0000-000000000000',
+  ])('with id %j gets a derived id that is stable across resends', id => {
+    const fields = { id, occurredAt: '2027-01-11T15:59:00Z' };
+
+    expect(parseSos(fields).id).toMatch(/^[\da-f]{32}$/);
+    expect(parseSos(fields, CURRENT_TIME + HOUR_MS).id).toBe(
+      parseSos(fields).id,
+    );
+  });
 
   it('is distinct from an earlier one with the same counter as its id', () => {
     expect(

@@ -5,14 +5,13 @@ import { recordAuditEvent } from '../family/auditLog';
 import { requireActiveGuardian } from '../family/authorization';
 import { dispatchNotifications } from '../notifications/dispatchNotifications';
 import { enqueueNotification } from '../notifications/outbox';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { listDocuments } from '../runtime/readDocuments';
 import {
   getWatchCollection,
   getWatchRef,
+  queryOpenSosAlerts,
   type WatchRef,
 } from '../runtime/references';
 
@@ -34,9 +33,7 @@ async function findAlertIdsToClose(
   if (alert.acknowledgedBy !== null) {
     return [];
   }
-  const openAlerts = await transaction.get(
-    alerts.where('type', '==', 'sos').where('acknowledgedBy', '==', null),
-  );
+  const openAlerts = await transaction.get(queryOpenSosAlerts(watchRef));
   return listDocuments(openAlerts)
     .filter(
       ({ createdAt, occurredAt }) =>

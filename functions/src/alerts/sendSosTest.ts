@@ -5,10 +5,8 @@ import { requireActiveGuardian } from '../family/authorization';
 import { dispatchNotifications } from '../notifications/dispatchNotifications';
 import { enqueueNotification } from '../notifications/outbox';
 import { consumeRateLimit } from '../rateLimit/consumeRateLimit';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { listDocuments } from '../runtime/readDocuments';
 import {
   getWatchCollection,

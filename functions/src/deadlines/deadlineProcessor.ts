@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@pipit/domain/limits';
 import type { EpochMs } from '@pipit/domain/types/common';
 import type {
   Firestore,
@@ -7,6 +8,9 @@ import type {
 import { setTimeout as waitFor } from 'node:timers/promises';
 import type { Dependencies } from '../runtime/dependencies';
 import { forEachDocument } from '../runtime/forEachDocument';
+
+/** The schedule's interval of one minute, plus a margin for a late start of the next run. */
+export const RUN_DURATION_MS = 65 * SECOND_MS;
 
 interface DeadlineType<Data> {
   /** Selects the documents that are due by endTime, in the order of their due times. */
@@ -19,8 +23,12 @@ interface DeadlineType<Data> {
   ): Promise<void>;
 }
 
-/** Applies the deadlines that are due by endTime, each at its due time. */
-export type DeadlineProcessor = (
+/**
+ * Applies the deadlines that are due by endTime, each at its due time. It loads no
+ * page after RUN_DURATION_MS: Cloud Scheduler starts a run only when the previous
+ * one has ended, so a backlog of one type would delay every other type.
+ */
+type DeadlineProcessor = (
   dependencies: Dependencies,
   endTime: EpochMs,
 ) => Promise<void>;
@@ -40,12 +48,16 @@ export function createDeadlineProcessor<Data>({
   getDueTime,
   applyDeadline,
 }: DeadlineType<Data>): DeadlineProcessor {
-  return (dependencies, endTime) =>
-    forEachDocument(
-      buildQuery(dependencies.firestore, endTime),
+  return (dependencies, endTime) => {
+    const { firestore, getCurrentTime } = dependencies;
+    const stopTime = getCurrentTime() + RUN_DURATION_MS;
+    return forEachDocument(
+      buildQuery(firestore, endTime),
       async snapshot => {
         await waitUntil(dependencies, getDueTime(snapshot.data()));
         await applyDeadline(dependencies, snapshot);
       },
+      () => getCurrentTime() >= stopTime,
     );
+  };
 }

@@ -1,8 +1,4 @@
-import {
-  COMMAND_TIMEOUT_MS,
-  OFFLINE_TIMEOUT_MS,
-  SECOND_MS,
-} from '@pipit/domain/limits';
+import { COMMAND_TIMEOUT_MS, OFFLINE_TIMEOUT_MS } from '@pipit/domain/limits';
 import type { EpochMs } from '@pipit/domain/types/common';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import { getOfflineTime, markWatchOffline } from '../alerts/markWatchOffline';
@@ -22,12 +18,9 @@ import {
   getParentWatchRef,
 } from '../runtime/references';
 import { settleTasks } from '../runtime/settleTasks';
-import { createDeadlineProcessor } from './deadlineProcessor';
+import { createDeadlineProcessor, RUN_DURATION_MS } from './deadlineProcessor';
 
-/** The schedule's interval of one minute, plus a margin for a late start of the next run. */
-const LOOKAHEAD_MS = 65 * SECOND_MS;
-
-function selectUntil<Data>(
+function queryDueDocuments<Data>(
   query: Query<Data>,
   field: keyof Data & string,
   endTime: EpochMs,
@@ -37,7 +30,7 @@ function selectUntil<Data>(
 
 const processCommandTimeouts = createDeadlineProcessor({
   buildQuery: (firestore, endTime) =>
-    selectUntil(
+    queryDueDocuments(
       getCollectionGroup(firestore, 'commands').where(
         'state',
         'in',
@@ -52,7 +45,7 @@ const processCommandTimeouts = createDeadlineProcessor({
 
 const processClaimExpiries = createDeadlineProcessor({
   buildQuery: (firestore, endTime) =>
-    selectUntil(
+    queryDueDocuments(
       getCollection(firestore, 'watches'),
       'pairingExpiresAt',
       endTime,
@@ -63,7 +56,7 @@ const processClaimExpiries = createDeadlineProcessor({
 
 const processReportTimeouts = createDeadlineProcessor({
   buildQuery: (firestore, endTime) =>
-    selectUntil(
+    queryDueDocuments(
       getCollection(firestore, 'watches').where('online', '==', true),
       'lastSeenAt',
       endTime - OFFLINE_TIMEOUT_MS,
@@ -74,7 +67,7 @@ const processReportTimeouts = createDeadlineProcessor({
 
 const processArrivalChecks = createDeadlineProcessor({
   buildQuery: (firestore, endTime) =>
-    selectUntil(
+    queryDueDocuments(
       getCollectionGroup(firestore, 'geofences'),
       'arrivalCheckAt',
       endTime,
@@ -86,7 +79,7 @@ const processArrivalChecks = createDeadlineProcessor({
 /** SOS repeats, and notifications whose first dispatch failed. */
 const processNotifications = createDeadlineProcessor({
   buildQuery: (firestore, endTime) =>
-    selectUntil(
+    queryDueDocuments(
       getCollectionGroup(firestore, 'notifications'),
       'dueAt',
       endTime,
@@ -100,10 +93,26 @@ const processNotifications = createDeadlineProcessor({
     ),
 });
 
+/** The SOS subset of processDeliveries, queried separately so that it waits behind no backlog. */
+const processSosDeliveries = createDeadlineProcessor({
+  buildQuery: (firestore, endTime) =>
+    queryDueDocuments(
+      getCollectionGroup(firestore, 'deliveries').where('kind', '==', 'sos'),
+      'dueAt',
+      endTime,
+    ),
+  getDueTime: ({ dueAt }) => dueAt.toMillis(),
+  applyDeadline: attemptDueDelivery,
+});
+
 /** Fallbacks for unconfirmed pushes, and retries. */
 const processDeliveries = createDeadlineProcessor({
   buildQuery: (firestore, endTime) =>
-    selectUntil(getCollectionGroup(firestore, 'deliveries'), 'dueAt', endTime),
+    queryDueDocuments(
+      getCollectionGroup(firestore, 'deliveries'),
+      'dueAt',
+      endTime,
+    ),
   getDueTime: ({ dueAt }) => dueAt.toMillis(),
   applyDeadline: attemptDueDelivery,
 });
@@ -114,6 +123,7 @@ const PROCESSORS = [
   processNotifications,
   processReportTimeouts,
   processArrivalChecks,
+  processSosDeliveries,
   processDeliveries,
 ];
 
@@ -122,8 +132,8 @@ export async function processDueDeadlines(
   dependencies: Dependencies,
 ): Promise<void> {
   const currentTime = dependencies.getCurrentTime();
-  for (const processType of PROCESSORS) {
-    await processType(dependencies, currentTime);
+  for (const processDeadlineType of PROCESSORS) {
+    await processDeadlineType(dependencies, currentTime);
   }
 }
 
@@ -131,9 +141,11 @@ export async function processDueDeadlines(
 export async function processUpcomingDeadlines(
   dependencies: Dependencies,
 ): Promise<void> {
-  const endTime = dependencies.getCurrentTime() + LOOKAHEAD_MS;
+  const endTime = dependencies.getCurrentTime() + RUN_DURATION_MS;
   await settleTasks(
-    PROCESSORS.map(processType => processType(dependencies, endTime)),
+    PROCESSORS.map(processDeadlineType =>
+      processDeadlineType(dependencies, endTime),
+    ),
     'Querying deadlines failed',
   );
 }

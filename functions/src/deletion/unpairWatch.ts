@@ -2,10 +2,8 @@ import { z } from 'zod';
 import { requireUser } from '../account/requireUser';
 import { requirePrimaryGuardian } from '../family/authorization';
 import { readWatch } from '../family/readWatch';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { getWatchRef } from '../runtime/references';
 import { runTransactionWithTasks } from '../tasks/pendingTasks';
 import { readBinding, unbindWatch } from './unbindWatch';

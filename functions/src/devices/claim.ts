@@ -1,4 +1,5 @@
 import type { EpochMs } from '@pipit/domain/types/common';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../runtime/dependencies';
 import { getCollection, type WatchRef } from '../runtime/references';
 import type { StoredWatch } from '../runtime/serverDocuments';
@@ -13,6 +14,20 @@ export function isClaimPending(
     watch.pairingExpiresAt !== null &&
     currentTime < watch.pairingExpiresAt.toMillis()
   );
+}
+
+/** Keeps claimantId, so that the claimant can read unboundReason. */
+export function failClaim(
+  transaction: Transaction,
+  watchRef: WatchRef,
+  unboundReason: 'expired' | 'replaced',
+): void {
+  transaction.update(watchRef, {
+    bindingState: 'unbound',
+    unboundReason,
+    pairingExpiresAt: null,
+    confirmationCode: null,
+  });
 }
 
 /** Marks an overdue claim as expired and releases its device. */
@@ -34,11 +49,6 @@ export async function expireClaim(
     if (device.data()?.watchId === watchRef.id) {
       transaction.update(device.ref, { watchId: null });
     }
-    transaction.update(watchRef, {
-      bindingState: 'unbound',
-      unboundReason: 'expired',
-      pairingExpiresAt: null,
-      confirmationCode: null,
-    });
+    failClaim(transaction, watchRef, 'expired');
   });
 }

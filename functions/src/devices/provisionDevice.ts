@@ -6,7 +6,7 @@ import { hasGrpcStatus } from '../runtime/writeConflicts';
 import { createDeviceSecret, hashDeviceSecret } from './deviceSecret';
 import { createPairingToken } from './pairingToken';
 
-export interface ProvisionedDevice {
+interface ProvisionedDevice {
   imei: string;
   /** Returned only here: Firestore holds its hash. */
   deviceSecret: string;

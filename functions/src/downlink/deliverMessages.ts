@@ -6,7 +6,7 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 import type { Guardian } from '../notifications/recipients';
-import { documentIdSchema } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import {
   getParentWatchRef,
   getWatchCollection,

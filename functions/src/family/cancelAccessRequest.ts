@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { createFailure } from '../runtime/failure';
 import { getCollection } from '../runtime/references';
 

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { getUserId } from '../account/userId';
 import { consumeRateLimit } from '../rateLimit/consumeRateLimit';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { createFailure } from '../runtime/failure';
 import { getGuardianshipRef, getWatchRef } from '../runtime/references';
 import { emailSchema, nameSchema } from '../runtime/schemas';

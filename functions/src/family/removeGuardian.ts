@@ -1,9 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { getGuardianshipRef, getWatchRef } from '../runtime/references';
 import { runTransactionWithTasks } from '../tasks/pendingTasks';
 import type { Task } from '../tasks/task';

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { requireUser } from '../account/requireUser';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { createFailure } from '../runtime/failure';
 import { getCollection, getWatchRef } from '../runtime/references';
 import { runTransactionWithTasks } from '../tasks/pendingTasks';

@@ -1,10 +1,8 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { requireUser } from '../account/requireUser';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { createFailure } from '../runtime/failure';
 import { getGuardianshipRef, getWatchRef } from '../runtime/references';
 import { addGuardian } from './addGuardian';

@@ -1,15 +1,16 @@
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 import { requireActiveGuardian } from '../family/authorization';
+import { createAuthenticatedHandler } from '../runtime/callable';
 import {
-  createAuthenticatedHandler,
+  clientDocumentIdSchema,
   documentIdSchema,
-} from '../runtime/callable';
+} from '../runtime/documentIdSchemas';
 import { getWatchCollection, getWatchRef } from '../runtime/references';
 
 /** The primary guardian deletes any geofence; a co-guardian only their own. */
 export const deleteGeofence = createAuthenticatedHandler<'deleteGeofence'>(
-  z.object({ watchId: documentIdSchema, geofenceId: documentIdSchema }),
+  z.object({ watchId: documentIdSchema, geofenceId: clientDocumentIdSchema }),
   async ({ firestore }, callerId, { watchId, geofenceId }) => {
     const watchRef = getWatchRef(firestore, watchId);
     const geofenceRef = getWatchCollection(watchRef, 'geofences').doc(

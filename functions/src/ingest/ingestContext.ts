@@ -12,7 +12,9 @@ import {
 import { readDocuments } from '../runtime/readDocuments';
 import { getWatchCollection, type WatchRef } from '../runtime/references';
 import type { StoredWatch } from '../runtime/serverDocuments';
-import type { ParsedReport, WatchEvent } from './parseReport';
+import { excludeResentSosEvents } from './excludeResentSosEvents';
+import type { WatchEvent } from './normalizeEvent';
+import type { ParsedReport } from './parseReport';
 
 /** What the ingest steps read, and the two results that they add to. */
 export interface IngestContext {
@@ -90,6 +92,12 @@ export async function loadIngestContext(
     ...(watch.recentEventIds ?? []),
     ...sosAlerts.map(({ id }) => id),
   ];
+  const newEvents = await excludeResentSosEvents(
+    transaction,
+    watchRef,
+    report.events.filter(({ id }) => !knownEventIds.includes(id)),
+    currentTime,
+  );
   return {
     transaction,
     watchRef,
@@ -100,7 +108,7 @@ export async function loadIngestContext(
     newFixes: report.fixes.filter(
       ({ recordedAt }) => recordedAt.toMillis() > latestFixTime,
     ),
-    newEvents: report.events.filter(({ id }) => !knownEventIds.includes(id)),
+    newEvents,
     commands,
     messages,
     fixBuckets,

@@ -1,15 +1,11 @@
-import {
-  DAY_MS,
-  HISTORY_RETENTION_DAYS,
-  MINUTE_MS,
-} from '@pipit/domain/limits';
 import type { EpochMs } from '@pipit/domain/types/common';
 import type { LocationFix } from '@pipit/domain/types/fix';
 import type { RejectedItem } from '@pipit/domain/types/watchApi';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { documentIdSchema } from '../runtime/callable';
-import { deriveDocumentId } from '../runtime/deriveDocumentId';
+import { clientDocumentIdSchema } from '../runtime/documentIdSchemas';
+import { normalizeItemId } from './itemId';
+import { normalizeEvent, type WatchEvent } from './normalizeEvent';
 import { createReportReader } from './reportReader';
 import {
   batteryPctSchema,
@@ -18,15 +14,7 @@ import {
   fixSchema,
   voiceMessageSchema,
 } from './reportSchemas';
-
-const MAX_CLOCK_SKEW_MIN = 5;
-const uuidSchema = z.uuidv4();
-
-export interface WatchEvent {
-  id: string;
-  type: 'sos' | 'power_off' | 'wrist_removed' | 'wrist_attached';
-  occurredAt: EpochMs;
-}
+import { findTimeError } from './reportTime';
 
 /** The valid items of a report. Every id is a valid document id. */
 export interface ParsedReport {
@@ -43,47 +31,6 @@ export interface ParsedReport {
   commandAcks: z.output<typeof commandAckSchema>[];
   messageAcks: string[];
   rejectedItems: RejectedItem[];
-}
-
-/** Returns the reason for rejecting time, or null if it is plausible. */
-function findTimeError(
-  name: string,
-  time: EpochMs,
-  currentTime: EpochMs,
-): string | null {
-  const isPlausible =
-    time >= currentTime - HISTORY_RETENTION_DAYS * DAY_MS &&
-    time <= currentTime + MAX_CLOCK_SKEW_MIN * MINUTE_MS;
-  return isPlausible
-    ? null
-    : `${name} must be at most ${HISTORY_RETENTION_DAYS} days before and ${MAX_CLOCK_SKEW_MIN} minutes after the server time, received ${new Date(time).toISOString()}`;
-}
-
-/** An id other than a random UUID may repeat after a reboot, so it is combined with the item's content. */
-function normalizeItemId(id: string, content: string | number): string {
-  return uuidSchema.safeParse(id).success ? id : deriveDocumentId(id, content);
-}
-
-function normalizeEvent(
-  {
-    id,
-    type,
-    occurredAt,
-  }: Omit<WatchEvent, 'occurredAt'> & { occurredAt: EpochMs | null },
-  currentTime: EpochMs,
-): WatchEvent {
-  const isTimeUsable =
-    occurredAt !== null &&
-    !findTimeError('occurredAt', occurredAt, currentTime);
-  return {
-    // Without a UUID or a plausible time, only copies received in the same minute count as one SOS.
-    id: normalizeItemId(
-      id,
-      isTimeUsable ? occurredAt : Math.floor(currentTime / MINUTE_MS),
-    ),
-    type,
-    occurredAt: isTimeUsable ? Math.min(occurredAt, currentTime) : currentTime,
-  };
 }
 
 function deduplicateById<Item extends { id: string }>(items: Item[]): Item[] {
@@ -130,7 +77,7 @@ export function parseReport(body: unknown, currentTime: EpochMs): ParsedReport {
       })),
     ),
     commandAcks: readList('commandAcks', commandAckSchema),
-    messageAcks: readList('messageAcks', documentIdSchema),
+    messageAcks: readList('messageAcks', clientDocumentIdSchema),
     rejectedItems,
   };
 }

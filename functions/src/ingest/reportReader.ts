@@ -1,6 +1,7 @@
 import type { RejectedItem, WatchReport } from '@pipit/domain/types/watchApi';
 import { z } from 'zod';
 import { WatchApiError } from '../devices/watchApiError';
+import { formatSchemaError } from '../runtime/formatSchemaError';
 
 const MAX_LIST_LENGTH = 500;
 const listSchema = z.array(z.unknown());
@@ -24,10 +25,6 @@ interface ReportReader {
   rejectedItems: RejectedItem[];
 }
 
-function formatIssue({ issues: [{ path, message }] }: z.ZodError): string {
-  return path.length > 0 ? `${path.join('.')}: ${message}` : message;
-}
-
 /** Throws status 400 unless body is an object. */
 export function createReportReader(body: unknown): ReportReader {
   if (typeof body !== 'object' || body === null || Array.isArray(body)) {
@@ -45,7 +42,7 @@ export function createReportReader(body: unknown): ReportReader {
     const result = schema.safeParse(value);
     const reason = result.success
       ? findError?.(result.data)
-      : formatIssue(result.error);
+      : formatSchemaError(result.error);
     if (reason) {
       rejectedItems.push({ path, reason });
       return undefined;

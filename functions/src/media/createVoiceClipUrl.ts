@@ -4,10 +4,11 @@ import { HttpsError } from 'firebase-functions/https';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { requireActiveGuardian } from '../family/authorization';
+import { createAuthenticatedHandler } from '../runtime/callable';
 import {
-  createAuthenticatedHandler,
+  clientDocumentIdSchema,
   documentIdSchema,
-} from '../runtime/callable';
+} from '../runtime/documentIdSchemas';
 import { getWatchCollection, getWatchRef } from '../runtime/references';
 import { computeSha256 } from '../runtime/sha256';
 import { getVoiceClipTokenCollection } from './voiceClipTokens';
@@ -17,7 +18,7 @@ const TOKEN_TTL_MS = 5 * MINUTE_MS;
 /** The token is in the URL because the iOS audio player sends no custom headers. */
 export const createVoiceClipUrl =
   createAuthenticatedHandler<'createVoiceClipUrl'>(
-    z.object({ watchId: documentIdSchema, messageId: documentIdSchema }),
+    z.object({ watchId: documentIdSchema, messageId: clientDocumentIdSchema }),
     ({ firestore, getCurrentTime }, callerId, { watchId, messageId }) =>
       firestore.runTransaction(async transaction => {
         const watchRef = getWatchRef(firestore, watchId);

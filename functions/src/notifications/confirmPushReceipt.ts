@@ -1,10 +1,8 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { requireActiveGuardian } from '../family/authorization';
-import {
-  createAuthenticatedHandler,
-  documentIdSchema,
-} from '../runtime/callable';
+import { createAuthenticatedHandler } from '../runtime/callable';
+import { documentIdSchema } from '../runtime/documentIdSchemas';
 import {
   getPushMessageCollection,
   getWatchRef,

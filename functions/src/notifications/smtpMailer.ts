@@ -4,7 +4,7 @@ import type { Mailer } from '../runtime/dependencies';
 
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
 
-export interface SmtpMailerOptions {
+interface SmtpMailerOptions {
   host: string;
   port: number;
   requireTLS: boolean;

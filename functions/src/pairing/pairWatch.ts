@@ -1,7 +1,7 @@
 import type { Watch } from '@pipit/domain/types/watch';
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import { requireUser } from '../account/requireUser';
-import { isClaimPending } from '../devices/claim';
+import { failClaim, isClaimPending } from '../devices/claim';
 import { requireNonGuardian } from '../family/authorization';
 import { consumeRateLimit } from '../rateLimit/consumeRateLimit';
 import { createAuthenticatedHandler } from '../runtime/callable';
@@ -27,12 +27,7 @@ function replaceClaim(
       `Device ${oldClaim.imei} has a pending claim of another user`,
     );
   }
-  transaction.update(watchRef, {
-    bindingState: 'unbound',
-    unboundReason: isExpired ? 'expired' : 'replaced',
-    confirmationCode: null,
-    pairingExpiresAt: null,
-  });
+  failClaim(transaction, watchRef, isExpired ? 'expired' : 'replaced');
 }
 
 /** Creates a pending claim, which the watch's next report binds. */

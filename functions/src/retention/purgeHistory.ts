@@ -54,9 +54,9 @@ function purgeFailedClaims({
 /** Deletes expired data, and finishes interrupted deletions and unsent e-mails. */
 export async function purgeHistory(dependencies: Dependencies): Promise<void> {
   const { firestore, getCurrentTime } = dependencies;
-  const now = Timestamp.fromMillis(getCurrentTime());
+  const currentTime = Timestamp.fromMillis(getCurrentTime());
   const cutoff = Timestamp.fromMillis(
-    now.toMillis() - HISTORY_RETENTION_DAYS * DAY_MS,
+    currentTime.toMillis() - HISTORY_RETENTION_DAYS * DAY_MS,
   );
 
   const steps = [
@@ -70,7 +70,9 @@ export async function purgeHistory(dependencies: Dependencies): Promise<void> {
       ),
     ),
     ...EXPIRING_COLLECTIONS.map(name =>
-      deleteDocuments(firestore.collection(name).where('expiresAt', '<=', now)),
+      deleteDocuments(
+        firestore.collection(name).where('expiresAt', '<=', currentTime),
+      ),
     ),
   ];
   await settleTasks(steps, 'A purgeHistory query failed');

@@ -8,8 +8,9 @@ import {
   onCall,
   type CallableFunction,
 } from 'firebase-functions/https';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Dependencies, DependencyProvider } from './dependencies';
+import { formatSchemaError } from './formatSchemaError';
 
 /** The part of a callable's invocation that handlers read. */
 export interface Invocation {
@@ -17,13 +18,10 @@ export interface Invocation {
   auth?: { uid: string; token: { firebase: { sign_in_provider: string } } };
 }
 
-export type CallableHandler<Name extends CallableName> = (
+type CallableHandler<Name extends CallableName> = (
   dependencies: Dependencies,
   invocation: Invocation,
 ) => Promise<CallableResponse<Name>>;
-
-/** Excludes path separators and the ids that Firestore reserves. */
-export const documentIdSchema = z.string().regex(/^(?!__)[\w-]{1,200}$/);
 
 function parseRequest<Request>(
   schema: z.ZodType<Request>,
@@ -31,11 +29,7 @@ function parseRequest<Request>(
 ): Request {
   const result = schema.safeParse(data ?? {});
   if (!result.success) {
-    const [issue] = result.error.issues;
-    throw new HttpsError(
-      'invalid-argument',
-      `${issue.path.join('.') || 'data'}: ${issue.message}`,
-    );
+    throw new HttpsError('invalid-argument', formatSchemaError(result.error));
   }
   return result.data;
 }

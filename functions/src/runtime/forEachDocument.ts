@@ -6,10 +6,12 @@ const PAGE_SIZE = 100;
 /**
  * Calls processDocument for every result of query, one page at a time and
  * concurrently within a page. A failure is logged and stops no other document.
+ * shouldStop is called after each page.
  */
 export async function forEachDocument<Data>(
   query: Query<Data>,
   processDocument: (snapshot: QueryDocumentSnapshot<Data>) => Promise<unknown>,
+  shouldStop: () => boolean = () => false,
 ): Promise<void> {
   let pageQuery = query.limit(PAGE_SIZE);
   while (true) {
@@ -23,7 +25,7 @@ export async function forEachDocument<Data>(
         ),
       ),
     );
-    if (docs.length < PAGE_SIZE) {
+    if (docs.length < PAGE_SIZE || shouldStop()) {
       return;
     }
     pageQuery = pageQuery.startAfter(docs.at(-1));

@@ -110,6 +110,14 @@ export function queryActiveGuardianships(
     .where('state', '==', 'active');
 }
 
+export function queryOpenSosAlerts(
+  watchRef: WatchRef,
+): Query<Alert<Timestamp>> {
+  return getWatchCollection(watchRef, 'alerts')
+    .where('type', '==', 'sos')
+    .where('acknowledgedBy', '==', null);
+}
+
 export function getPushMessageCollection(
   firestore: Firestore,
   userId: string,

@@ -7,6 +7,8 @@ import type { ParseResult } from '@pipit/domain/types/common';
 import { z } from 'zod';
 
 const MAX_INPUT_LENGTH = 1000;
+/** Half of an emoji, for example. It has no UTF-8 encoding, so Firestore cannot store it. */
+const UNPAIRED_SURROGATE_PATTERN = /\p{Cs}/u;
 
 /** Adapts a domain parser, so that the form and the server apply the same rule. */
 function createParserSchema(
@@ -15,6 +17,10 @@ function createParserSchema(
   return z
     .string()
     .max(MAX_INPUT_LENGTH)
+    .refine(
+      input => !UNPAIRED_SURROGATE_PATTERN.test(input),
+      'Expected well-formed UTF-16',
+    )
     .transform((input, context) => {
       const result = parseInput(input);
       if (!result.isValid) {

@@ -4,11 +4,11 @@ import { logFailure } from './logFailure';
 export async function settleTasks(
   tasks: Promise<unknown>[],
   failureMessage: string,
-  labels?: Record<string, string>,
+  context?: Record<string, string>,
 ): Promise<void> {
   await Promise.all(
     tasks.map(task =>
-      task.catch(error => logFailure(failureMessage, error, labels)),
+      task.catch(error => logFailure(failureMessage, error, context)),
     ),
   );
 }

@@ -10,7 +10,7 @@ import { ALEX_PHONE, SAM_PHONE, setUpWatch } from '../support/watchHarness';
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
 
-function acknowledgeAs(userId: string, alertId: string) {
+function acknowledgeAlertAs(userId: string, alertId: string) {
   return acknowledgeAlert(
     dependencies,
     buildInvocation(userId, { watchId: watch.id, alertId }),
@@ -21,7 +21,7 @@ it('records who acknowledged and when', async () => {
   const alertId = await watch.sendEvent('sos');
   dependencies.advanceTime(MINUTE_MS);
 
-  await acknowledgeAs('alex', alertId);
+  await acknowledgeAlertAs('alex', alertId);
 
   expect(await watch.readDocument('alerts', alertId)).toMatchObject({
     acknowledgedBy: 'alex',
@@ -33,7 +33,7 @@ it('records who acknowledged and when', async () => {
 it('tells every guardian who acknowledged', async () => {
   const alertId = await watch.sendEvent('sos');
 
-  await acknowledgeAs('alex', alertId);
+  await acknowledgeAlertAs('alex', alertId);
 
   const expectedPush = {
     kind: 'sos_acknowledged',
@@ -48,7 +48,7 @@ it('stops the repeats and their pending fallbacks', async () => {
   const alertId = await watch.sendEvent('sos');
   await watch.processDeadlinesAfter(2 * MINUTE_MS);
 
-  await acknowledgeAs('alex', alertId);
+  await acknowledgeAlertAs('alex', alertId);
   await watch.processDeadlinesAfter(2 * MINUTE_MS);
 
   expect(watch.listPushesTo('sam').map(({ kind }) => kind)).toEqual([
@@ -56,14 +56,14 @@ it('stops the repeats and their pending fallbacks', async () => {
     'sos',
     'sos_acknowledged',
   ]);
-  expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+  expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
 });
 
 it('keeps and audits only the first acknowledgement', async () => {
   const alertId = await watch.sendEvent('sos');
 
-  await acknowledgeAs('alex', alertId);
-  await acknowledgeAs('sam', alertId);
+  await acknowledgeAlertAs('alex', alertId);
+  await acknowledgeAlertAs('sam', alertId);
 
   expect(await watch.readAlerts()).toMatchObject([{ acknowledgedBy: 'alex' }]);
   expect(await watch.readCollection('auditEvents')).toMatchObject([
@@ -78,7 +78,7 @@ it('closes an older SOS but not a newer one', async () => {
   dependencies.advanceTime(SECOND_MS);
   await watch.sendEvent('sos');
 
-  await acknowledgeAs('sam', alertId);
+  await acknowledgeAlertAs('sam', alertId);
 
   expect((await watch.readAlerts()).map(alert => alert.acknowledgedBy)).toEqual(
     ['sam', 'sam', null],
@@ -90,7 +90,7 @@ it('does not close an earlier SOS that was received later', async () => {
   dependencies.advanceTime(SECOND_MS);
   await watch.sendReport({ events: [buildEvent('sos', START_TIME - HOUR_MS)] });
 
-  await acknowledgeAs('sam', alertId);
+  await acknowledgeAlertAs('sam', alertId);
 
   expect((await watch.readAlerts()).map(alert => alert.acknowledgedBy)).toEqual(
     [null, 'sam'],
@@ -98,5 +98,5 @@ it('does not close an earlier SOS that was received later', async () => {
 });
 
 it('refuses an unknown alertId', async () => {
-  await expectErrorCode(acknowledgeAs('sam', 'unknown'), 'not-found');
+  await expectErrorCode(acknowledgeAlertAs('sam', 'unknown'), 'not-found');
 });

@@ -21,7 +21,7 @@ describe.each(
   }),
 )('%s', (_name, handler) => {
   /** Each callable ignores the keys of the others. */
-  function callAs(userId: string | null) {
+  function callHandlerAs(userId: string | null) {
     const request = {
       watchId: watch.id,
       alertId: 'alert-1',
@@ -32,13 +32,13 @@ describe.each(
   }
 
   it('refuses a signed-out caller', async () => {
-    await expectErrorCode(callAs(null), 'unauthenticated');
+    await expectErrorCode(callHandlerAs(null), 'unauthenticated');
   });
 
   it('refuses an unrelated user and writes nothing', async () => {
     const documentsBefore = await readDatabase(dependencies);
 
-    await expectErrorCode(callAs('kim'), 'permission-denied');
+    await expectErrorCode(callHandlerAs('kim'), 'permission-denied');
 
     expect(await readDatabase(dependencies)).toEqual(documentsBefore);
   });
@@ -48,7 +48,7 @@ describe.each(
     async state => {
       await addGuardian(dependencies, watch.id, { userId: 'kim', state });
 
-      await expectErrorCode(callAs('kim'), 'permission-denied');
+      await expectErrorCode(callHandlerAs('kim'), 'permission-denied');
     },
   );
 });

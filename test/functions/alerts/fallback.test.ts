@@ -21,7 +21,7 @@ function confirmLastPush(userId: string) {
   );
 }
 
-it('texts only the guardian whose phone has not confirmed after 60 s, once', async () => {
+it('sends an SMS only to the guardian whose phone has not confirmed after 60 s, once', async () => {
   await raiseGeofenceAlert();
   await confirmLastPush('sam');
 
@@ -41,7 +41,7 @@ it('sends no SMS before 60 s', async () => {
 
   await watch.processDeadlinesAfter(MINUTE_MS - 1);
 
-  expect(watch.listTextedPhones()).toEqual([]);
+  expect(watch.listSmsRecipients()).toEqual([]);
 });
 
 it('e-mails a guardian who has no verified number', async () => {
@@ -68,18 +68,18 @@ it.each([
 
     await watch.processDeadlinesAfter(MINUTE_MS);
 
-    expect(watch.listPushedUserIds()).toEqual(['sam']);
-    expect(watch.listTextedPhones()).toEqual([SAM_PHONE]);
+    expect(watch.listPushRecipients()).toEqual(['sam']);
+    expect(watch.listSmsRecipients()).toEqual([SAM_PHONE]);
   },
 );
 
-it('does not text a guardian who was removed meanwhile', async () => {
+it('sends no SMS to a guardian who was removed meanwhile', async () => {
   await raiseGeofenceAlert();
   await watch.removeGuardian('alex');
 
   await watch.processDeadlinesAfter(MINUTE_MS);
 
-  expect(watch.listTextedPhones()).toEqual([SAM_PHONE]);
+  expect(watch.listSmsRecipients()).toEqual([SAM_PHONE]);
 });
 
 it('records the guardians whose phone confirmed on the alert', async () => {
@@ -100,20 +100,20 @@ describe('for an SOS', () => {
 
     await watch.processDeadlinesAfter(MINUTE_MS);
 
-    expect(watch.listTextedPhones()).toEqual([SAM_PHONE]);
+    expect(watch.listSmsRecipients()).toEqual([SAM_PHONE]);
     expect(dependencies.mailer.emails).toMatchObject([
       { to: 'alex@example.com', subject: 'Mia sent an SOS' },
     ]);
   });
 
-  it('texts again the guardian whose phone has not confirmed a repeat', async () => {
+  it('sends another SMS to the guardian whose phone has not confirmed a repeat', async () => {
     await watch.sendEvent('sos');
     await watch.processDeadlinesAfter(2 * MINUTE_MS);
     await confirmLastPush('sam');
 
     await watch.processDeadlinesAfter(MINUTE_MS);
 
-    expect(watch.listTextedPhones()).toEqual([
+    expect(watch.listSmsRecipients()).toEqual([
       SAM_PHONE,
       ALEX_PHONE,
       ALEX_PHONE,

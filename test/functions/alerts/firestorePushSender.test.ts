@@ -3,6 +3,7 @@ import { confirmPushReceipt } from '../../../functions/src/notifications/confirm
 import { createFirestorePushSender } from '../../../functions/src/notifications/firestorePushSender';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
 import { buildInvocation } from '../support/invocation';
+import { readDocument } from '../support/readDatabase';
 import { setUpWatch } from '../support/watchHarness';
 
 const dependencies = setUpDependencies();
@@ -21,12 +22,8 @@ function sendPush(userId: string) {
   });
 }
 
-async function readPushMessage(userId: string) {
-  return (
-    await dependencies.firestore
-      .doc(`users/${userId}/pushMessages/push-1`)
-      .get()
-  ).data();
+function readPushMessage(userId: string) {
+  return readDocument(dependencies, `users/${userId}/pushMessages/push-1`);
 }
 
 it('writes an unconfirmed push message for an active guardian', async () => {

@@ -15,7 +15,7 @@ import {
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
 
-function sendTestAs(userId: string) {
+function sendSosTestAs(userId: string) {
   return sendSosTest(
     dependencies,
     buildInvocation(userId, { watchId: watch.id }),
@@ -23,20 +23,20 @@ function sendTestAs(userId: string) {
 }
 
 it('pushes a marked test to every guardian', async () => {
-  await sendTestAs('alex');
+  await sendSosTestAs('alex');
 
-  expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+  expect(watch.listPushRecipients()).toEqual(['alex', 'sam']);
   expect(watch.listPushesTo('sam')).toMatchObject([
     { kind: 'sos_test', alertId: null, title: 'Test: SOS alerts for Mia' },
   ]);
 });
 
-it('texts a marked test to every guardian and contact', async () => {
+it('sends a marked test by SMS to every guardian and contact', async () => {
   await watch.setEmergencyContacts(CONTACT_PHONE);
 
-  await sendTestAs('alex');
+  await sendSosTestAs('alex');
 
-  expect(watch.listTextedPhones()).toEqual([
+  expect(watch.listSmsRecipients()).toEqual([
     SAM_PHONE,
     ALEX_PHONE,
     CONTACT_PHONE,
@@ -54,7 +54,7 @@ it('reports the result per guardian and number', async () => {
     }
   };
 
-  const { sosTestId } = await sendTestAs('sam');
+  const { sosTestId } = await sendSosTestAs('sam');
   const [{ id: pushMessageId }] = watch.listPushesTo('sam');
   await confirmPushReceipt(
     dependencies,
@@ -71,27 +71,27 @@ it('reports the result per guardian and number', async () => {
   });
 });
 
-it('does not retry a failed text', async () => {
+it('does not retry a failed SMS', async () => {
   captureLogs();
   dependencies.mailer.beforeSend = jest
     .fn()
     .mockRejectedValueOnce(new Error('421 Service unavailable'));
-  await sendTestAs('sam');
+  await sendSosTestAs('sam');
 
   await watch.processDeadlinesAfter(5 * MINUTE_MS);
 
-  expect(watch.listTextedPhones()).toEqual([ALEX_PHONE]);
+  expect(watch.listSmsRecipients()).toEqual([ALEX_PHONE]);
 });
 
 it('raises no alert and starts no live tracking', async () => {
-  await sendTestAs('sam');
+  await sendSosTestAs('sam');
 
   expect(await watch.readAlerts()).toEqual([]);
   expect(await watch.readWatch()).toMatchObject({ liveTrackingUntil: null });
 });
 
 it('records an audit event', async () => {
-  await sendTestAs('alex');
+  await sendSosTestAs('alex');
 
   expect(await watch.readCollection('auditEvents')).toMatchObject([
     { type: 'sos_test_sent', actorId: 'alex' },
@@ -99,9 +99,9 @@ it('records an audit event', async () => {
 });
 
 it('refuses the fourth test of a watch in an hour', async () => {
-  await sendTestAs('sam');
-  await sendTestAs('sam');
-  await sendTestAs('sam');
+  await sendSosTestAs('sam');
+  await sendSosTestAs('sam');
+  await sendSosTestAs('sam');
 
-  await expectFailure(sendTestAs('alex'), 'rate_limited');
+  await expectFailure(sendSosTestAs('alex'), 'rate_limited');
 });

@@ -48,18 +48,18 @@ it('pushes to every active guardian, whatever their toggles', async () => {
 
   const alertId = await watch.sendEvent('sos');
 
-  expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+  expect(watch.listPushRecipients()).toEqual(['alex', 'sam']);
   expect(watch.listPushesTo('alex')).toMatchObject([
     { kind: 'sos', alertId, title: 'Mia sent an SOS' },
   ]);
 });
 
-it('texts each guardian and emergency contact once, also a number that is both', async () => {
+it('sends one SMS to each guardian and emergency contact, also to a number that is both', async () => {
   await watch.setEmergencyContacts(CONTACT_PHONE, ALEX_PHONE);
 
   await watch.sendEvent('sos');
 
-  expect(watch.listTextedPhones()).toEqual([
+  expect(watch.listSmsRecipients()).toEqual([
     SAM_PHONE,
     ALEX_PHONE,
     CONTACT_PHONE,
@@ -91,7 +91,7 @@ it('raises one alert and one SMS per number for an event sent three times', asyn
   await watch.sendReport(report);
 
   expect(await watch.readAlertTypes()).toEqual(['sos']);
-  expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+  expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
 });
 
 it('raises the alert although every other item of the report is invalid', async () => {

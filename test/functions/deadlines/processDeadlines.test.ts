@@ -31,14 +31,49 @@ it.each([
   },
 );
 
-it('applies more deadlines than one page holds', async () => {
-  await Promise.all(
-    Array.from({ length: 101 }, () => watch.addCommand('locate')),
+describe('with more deadlines than one page holds', () => {
+  beforeEach(() =>
+    Promise.all(Array.from({ length: 101 }, () => watch.addCommand('locate'))),
   );
 
-  await watch.processDeadlinesAfter(MINUTE_MS);
+  it('applies all of them', async () => {
+    await watch.processDeadlinesAfter(MINUTE_MS);
 
-  expect(await readCommandStates()).toEqual(Array(101).fill('timeout'));
+    expect(await readCommandStates()).toEqual(Array(101).fill('timeout'));
+  });
+
+  it('leaves the second page to the next run when the first takes over 65 s', async () => {
+    dependencies.advanceTime(MINUTE_MS);
+    function getCurrentTime() {
+      dependencies.advanceTime(SECOND_MS);
+      return dependencies.getCurrentTime();
+    }
+
+    await processDueDeadlines({ ...dependencies, getCurrentTime });
+
+    expect((await readCommandStates()).sort()).toEqual([
+      'queued',
+      ...Array(100).fill('timeout'),
+    ]);
+  });
+});
+
+it('retries an SOS SMS before the older deliveries of other alerts', async () => {
+  captureLogs();
+  await watch.sendReport({ batteryPct: 10 });
+  dependencies.advanceTime(MINUTE_MS);
+  dependencies.mailer.beforeSend = () => Promise.reject(new Error('421'));
+  await watch.sendEvent('sos');
+  dependencies.mailer.beforeSend = () => Promise.resolve();
+
+  await watch.processDeadlinesAfter(30 * SECOND_MS);
+
+  expect(dependencies.mailer.smsMessages.map(({ text }) => text)).toEqual([
+    expect.stringContaining('sent an SOS'),
+    expect.stringContaining('sent an SOS'),
+    expect.stringContaining('battery is low'),
+    expect.stringContaining('battery is low'),
+  ]);
 });
 
 it('applies the other deadlines when one fails', async () => {
@@ -88,11 +123,11 @@ it('sends the overdue fallbacks after 10 minutes without a run', async () => {
 
   await watch.processDeadlinesAfter(10 * MINUTE_MS);
 
-  expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+  expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
 });
 
 describe('two concurrent runs', () => {
-  function runTwiceAfter(durationMs: number) {
+  function processDeadlinesTwiceAfter(durationMs: number) {
     dependencies.advanceTime(durationMs);
     return Promise.all([
       processDueDeadlines(dependencies),
@@ -103,7 +138,7 @@ describe('two concurrent runs', () => {
   it('send an SOS repeat once', async () => {
     await watch.sendEvent('sos');
 
-    await runTwiceAfter(2 * MINUTE_MS);
+    await processDeadlinesTwiceAfter(2 * MINUTE_MS);
 
     expect(watch.listPushesTo('sam')).toHaveLength(2);
   });
@@ -111,13 +146,13 @@ describe('two concurrent runs', () => {
   it('send a fallback once', async () => {
     await watch.sendReport({ batteryPct: 10 });
 
-    await runTwiceAfter(MINUTE_MS);
+    await processDeadlinesTwiceAfter(MINUTE_MS);
 
-    expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+    expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
   });
 
   it('raise watch_off once', async () => {
-    await runTwiceAfter(15 * MINUTE_MS);
+    await processDeadlinesTwiceAfter(15 * MINUTE_MS);
 
     expect(await watch.readAlertTypes()).toEqual(['watch_off']);
   });

@@ -41,7 +41,7 @@ it('does not repeat to a guardian who was removed meanwhile', async () => {
 
   await watch.processDeadlinesAfter(2 * MINUTE_MS);
 
-  expect(watch.listPushedUserIds()).toEqual(['alex', 'sam', 'sam']);
+  expect(watch.listPushRecipients()).toEqual(['alex', 'sam', 'sam']);
 });
 
 it('discards the repeats and fallbacks of a watch whose deletion was interrupted', async () => {
@@ -52,6 +52,6 @@ it('discards the repeats and fallbacks of a watch whose deletion was interrupted
   await watch.processDeadlinesAfter(2 * MINUTE_MS);
 
   expect(watch.listPushesTo('sam')).toHaveLength(2);
-  expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+  expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
   expect(await findPathsContaining(dependencies, 'dueAt')).toEqual([]);
 });

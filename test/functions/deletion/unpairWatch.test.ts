@@ -17,7 +17,7 @@ beforeEach(async () => {
   family = await createFamily(dependencies);
 });
 
-function unpairAsPrimary() {
+function unpairWatchAsPrimary() {
   return unpairWatch(
     dependencies,
     buildInvocation('sam', { watchId: family.watchId }),
@@ -32,7 +32,7 @@ it('leaves no document that refers to the watch', async () => {
     buildInvocation('kim', { imei: family.imei, relationship: 'Aunt' }),
   );
 
-  await unpairAsPrimary();
+  await unpairWatchAsPrimary();
 
   expect(await findPathsContaining(dependencies, family.watchId)).toEqual([]);
 });
@@ -46,7 +46,7 @@ it('keeps every document of the family’s other watch', async () => {
     otherWatch.watchId,
   );
 
-  await unpairAsPrimary();
+  await unpairWatchAsPrimary();
 
   expect(expectedPaths).toContain(`${otherWatch.watchRef.path}/media/byAlex`);
   expect(await findPathsContaining(dependencies, otherWatch.watchId)).toEqual(
@@ -57,7 +57,7 @@ it('keeps every document of the family’s other watch', async () => {
 it('e-mails the active co-guardians', async () => {
   await addGuardian(dependencies, family.watchId, { state: 'removed' });
 
-  await unpairAsPrimary();
+  await unpairWatchAsPrimary();
 
   expect(dependencies.mailer.emails).toEqual([
     {
@@ -69,7 +69,7 @@ it('e-mails the active co-guardians', async () => {
 });
 
 it('lets the next family pair the device under a new watch id', async () => {
-  await unpairAsPrimary();
+  await unpairWatchAsPrimary();
 
   const { watchId } = await pairWatch(
     dependencies,

@@ -57,6 +57,17 @@ it('marks an acknowledged message delivered and ignores an unknown id', async ()
   ]);
 });
 
+it('accepts the acknowledgement of any id that a client can choose', async () => {
+  const id = 'Zoë 08:00.5';
+  await watch.ref.collection('messages').doc(id).set({ status: 'sent' });
+
+  await watch.sendReport({ messageAcks: [id] });
+
+  expect(await watch.readDocument('messages', id)).toEqual({
+    status: 'delivered',
+  });
+});
+
 it('does not send a voice message of the watch back to it', async () => {
   await watch.sendReport({ voiceMessages: [buildVoiceMessage()] });
 

@@ -6,6 +6,7 @@ import { expectFailure } from '../support/expectFailure';
 import { createFamily, readGuardianship, type Family } from '../support/family';
 import { addGuardian, createDevice } from '../support/fixtures';
 import { buildInvocation } from '../support/invocation';
+import { readDocument } from '../support/readDatabase';
 
 const dependencies = setUpDependencies();
 
@@ -31,10 +32,8 @@ function sendResponse(isApproved: boolean) {
   );
 }
 
-async function readRequest() {
-  return (
-    await dependencies.firestore.doc(`accessRequests/${requestId}`).get()
-  ).data();
+function readRequest() {
+  return readDocument(dependencies, `accessRequests/${requestId}`);
 }
 
 describe('requestAccess', () => {

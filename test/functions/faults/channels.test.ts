@@ -43,10 +43,10 @@ describe('when the push sender throws', () => {
       Promise.reject(new Error('The push service is unavailable'));
   });
 
-  it('still texts an SOS', async () => {
+  it('still sends the SMS of an SOS', async () => {
     await watch.sendEvent('sos');
 
-    expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+    expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
   });
 
   it('still sends the fallback of another alert after 60 s', async () => {
@@ -54,7 +54,7 @@ describe('when the push sender throws', () => {
 
     await watch.processDeadlinesAfter(MINUTE_MS);
 
-    expect(watch.listTextedPhones()).toEqual([SAM_PHONE, ALEX_PHONE]);
+    expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
   });
 
   it('pushes once after the sender has recovered', async () => {
@@ -64,7 +64,7 @@ describe('when the push sender throws', () => {
     await watch.processDeadlinesAfter(30 * SECOND_MS);
     await watch.processDeadlinesAfter(MINUTE_MS);
 
-    expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+    expect(watch.listPushRecipients()).toEqual(['alex', 'sam']);
   });
 });
 
@@ -72,7 +72,7 @@ it.each([
   ['the newest position', 30 * SECOND_MS, '?q=44.06000,'],
   ['the position of the SOS', HOUR_MS, '?q=44.05000,'],
 ])(
-  'links to %s when an SOS text is retried after %d ms',
+  'links to %s when an SOS SMS is retried after %d ms',
   async (_description, elapsedMs, expectedQuery) => {
     captureLogs();
     dependencies.mailer.beforeSend = jest

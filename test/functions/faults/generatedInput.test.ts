@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 import { acknowledgeAlert } from '../../../functions/src/alerts/acknowledgeAlert';
 import { sendSosTest } from '../../../functions/src/alerts/sendSosTest';
-import { respondToWatch } from '../../../functions/src/devices/watchEndpoint';
-import { downlinkEndpoint } from '../../../functions/src/downlink/downlinkEndpoint';
 import { deleteGeofence } from '../../../functions/src/geofences/deleteGeofence';
-import { ingestEndpoint } from '../../../functions/src/ingest/ingestEndpoint';
 import { confirmPushReceipt } from '../../../functions/src/notifications/confirmPushReceipt';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
+import { formatAuthorization } from '../support/formatAuthorization';
+import { corruptField, fieldValueArbitrary } from '../support/invalidInput';
 import { buildInvocation } from '../support/invocation';
 import { readDatabase } from '../support/readDatabase';
 import {
@@ -15,66 +14,26 @@ import {
   buildVoiceMessage,
 } from '../support/reportItems';
 import { setUpWatch } from '../support/watchHarness';
-import {
-  buildPollRequest,
-  buildReportRequest,
-  formatAuthorization,
-} from '../support/watchRequest';
 
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
 
 const SEED = 20270111;
 
-const badValue = fc.oneof(
-  fc.jsonValue({ maxDepth: 2 }),
-  fc.string({ unit: 'binary' }),
-  fc.constantFrom(
-    '',
-    '.',
-    '..',
-    'a/b',
-    '__name__',
-    '\ud800',
-    'x'.repeat(2000),
-    '0000-01-01T00:00:00Z',
-    '9999-12-31T23:59:59-23:59',
-    '2027-02-30T00:00:00Z',
-    1e308,
-    -1e308,
-    -1,
-    0.5,
-  ),
-);
-
-/** Generates copies of validItem in which one field has a bad value. */
-function corruptField(validItem: object) {
-  return fc
-    .tuple(fc.constantFrom(...Object.keys(validItem)), badValue)
-    .map(([key, value]) => ({ ...validItem, [key]: value }));
-}
-
 function corruptList(...validItems: object[]) {
   return fc.oneof(
-    badValue,
-    fc.array(fc.oneof(badValue, ...validItems.map(corruptField)), {
+    fieldValueArbitrary,
+    fc.array(fc.oneof(fieldValueArbitrary, ...validItems.map(corruptField)), {
       maxLength: 3,
     }),
   );
 }
 
-function postReport(body: string, overrides: object = {}) {
-  return respondToWatch(dependencies, ingestEndpoint, {
-    ...buildReportRequest(watch.credentials, body),
-    ...overrides,
-  });
-}
-
 it('ingestWatchReport answers 200 to any object with corrupt items', async () => {
   const report = fc.record(
     {
-      batteryPct: badValue,
-      isCharging: badValue,
+      batteryPct: fieldValueArbitrary,
+      isCharging: fieldValueArbitrary,
       fixes: corruptList(buildFix(START_TIME, { steps: 1 })),
       events: corruptList(
         buildEvent('sos', START_TIME),
@@ -92,7 +51,7 @@ it('ingestWatchReport answers 200 to any object with corrupt items', async () =>
 
   await fc.assert(
     fc.asyncProperty(report, async body => {
-      expect((await postReport(JSON.stringify(body))).status).toBe(200);
+      expect((await watch.postReport(JSON.stringify(body))).status).toBe(200);
     }),
     { seed: SEED, numRuns: 60 },
   );
@@ -103,7 +62,7 @@ it('ingestWatchReport answers 401 to any other Authorization header', async () =
     fc.string({ unit: 'binary' }),
     fc
       .record({
-        imei: badValue.map(value => JSON.stringify(value)),
+        imei: fieldValueArbitrary.map(value => JSON.stringify(value)),
         deviceSecret: fc.string(),
       })
       .map(formatAuthorization),
@@ -116,7 +75,9 @@ it('ingestWatchReport answers 401 to any other Authorization header', async () =
 
   await fc.assert(
     fc.asyncProperty(header, async authorization => {
-      expect((await postReport('{}', { authorization })).status).toBe(401);
+      expect((await watch.postReport('{}', { authorization })).status).toBe(
+        401,
+      );
     }),
     { seed: SEED, numRuns: 60 },
   );
@@ -127,11 +88,7 @@ it('pollWatchDownlink answers 200 or 400 to any query', async () => {
     fc.asyncProperty(
       corruptField({ timeoutS: '0', configVersion: 'outdated' }),
       async query => {
-        const { status } = await respondToWatch(
-          dependencies,
-          downlinkEndpoint,
-          buildPollRequest(watch.credentials, query),
-        );
+        const { status } = await watch.requestDownlink(query);
         expect([200, 400]).toContain(status);
       },
     ),
@@ -154,7 +111,7 @@ it.each([
 
     await fc.assert(
       fc.asyncProperty(
-        fc.oneof(badValue, corruptField(wellFormedRequest)),
+        fc.oneof(fieldValueArbitrary, corruptField(wellFormedRequest)),
         async request => {
           const code = await handler(
             dependencies,

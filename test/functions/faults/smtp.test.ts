@@ -1,10 +1,10 @@
+import { MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
+import { captureLogs } from '../support/captureLogs';
+import { setUpDependencies } from '../support/dependencies';
 import {
   startFaultySmtpServer,
   type FaultySmtpServer,
 } from '../support/faultySmtpServer';
-import { MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
-import { captureLogs } from '../support/captureLogs';
-import { setUpDependencies } from '../support/dependencies';
 import { ALEX_PHONE, SAM_PHONE, setUpWatch } from '../support/watchHarness';
 
 const dependencies = setUpDependencies();
@@ -28,7 +28,7 @@ async function readContactStatuses() {
 }
 
 it.each(['refuse', 'hang'] as const)(
-  'texts the other contacts when the second has the fault %s',
+  'sends the SMS to the other contacts when the second has the fault %s',
   async fault => {
     smtpServer.faults.set(CONTACT_PHONES[1], fault);
 
@@ -70,7 +70,7 @@ it('pushes and leaves smsSent false when the server is down', async () => {
 
   await watch.sendEvent('sos');
 
-  expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+  expect(watch.listPushRecipients()).toEqual(['alex', 'sam']);
   expect(await watch.readAlerts()).toMatchObject([{ smsSent: false }]);
 });
 

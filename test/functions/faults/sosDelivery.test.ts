@@ -1,13 +1,10 @@
-import { createRandomGenerator, injectFaults } from '../support/faultInjection';
 import { MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
-import { respondToWatch } from '../../../functions/src/devices/watchEndpoint';
-import { ingestEndpoint } from '../../../functions/src/ingest/ingestEndpoint';
 import { captureLogs } from '../support/captureLogs';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
+import { createRandomGenerator, injectFaults } from '../support/faultInjection';
 import { readDatabase } from '../support/readDatabase';
 import { buildEvent, buildFix } from '../support/reportItems';
 import { CONTACT_PHONE, setUpWatch } from '../support/watchHarness';
-import { buildReportRequest } from '../support/watchRequest';
 
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
@@ -20,20 +17,17 @@ const FAULT_PROBABILITY = 0.2;
 const CONCURRENCY_INTERVAL = 100;
 
 /** Resends the event after each 503, as a watch does. */
-async function sendUntilAccepted(event: object) {
-  const request = buildReportRequest(
-    watch.credentials,
-    JSON.stringify({ events: [event] }),
-  );
+async function sendEventUntilAccepted(event: object) {
+  const body = JSON.stringify({ events: [event] });
   let status;
   do {
-    ({ status } = await respondToWatch(dependencies, ingestEndpoint, request));
+    ({ status } = await watch.postReport(body));
   } while (status === 503);
   expect(status).toBe(200);
 }
 
 /** Sends each event at least twice, in random order, and runs one round of retries. */
-async function sendWithFaults(events: object[]) {
+async function sendEventsWithFaults(events: object[]) {
   const getRandomNumber = createRandomGenerator(SEED);
   const shuffledEvents = [...events, ...events]
     .map(event => ({ event, sortKey: getRandomNumber() }))
@@ -49,7 +43,9 @@ async function sendWithFaults(events: object[]) {
         index % CONCURRENCY_INTERVAL === 0
           ? shuffledEvents.slice(index, index + 2)
           : [];
-      await Promise.all([event, ...concurrentEvents].map(sendUntilAccepted));
+      await Promise.all(
+        [event, ...concurrentEvents].map(sendEventUntilAccepted),
+      );
     }
     await watch.processDeadlinesAfter(30 * SECOND_MS);
   } finally {
@@ -65,13 +61,13 @@ it('gives every accepted SOS one alert and reaches every recipient once the faul
     buildEvent('sos', START_TIME - index * MINUTE_MS),
   );
 
-  await sendWithFaults(events);
+  await sendEventsWithFaults(events);
   await watch.processDeadlinesAfter(MINUTE_MS);
 
   const distinctPushes = new Set(
     dependencies.pushSender.pushes.map(push => push.userId + push.alertId),
   );
-  const distinctTexts = new Set(
+  const distinctSmsMessages = new Set(
     dependencies.mailer.smsMessages.map(sms => sms.phoneE164 + sms.text),
   );
   expect(logEntries).not.toEqual([]);
@@ -79,7 +75,7 @@ it('gives every accepted SOS one alert and reaches every recipient once the faul
     Array(EVENT_COUNT).fill({ type: 'sos', smsSent: true }),
   );
   expect(distinctPushes.size).toBe(2 * EVENT_COUNT);
-  expect(distinctTexts.size).toBe(3 * EVENT_COUNT);
+  expect(distinctSmsMessages.size).toBe(3 * EVENT_COUNT);
   expect(await watch.readCollection('deliveries')).toEqual([]);
 });
 
@@ -92,11 +88,7 @@ it('answers 503 and stores nothing when a step of the ingest transaction throws'
     events: [buildEvent('sos', START_TIME)],
   };
 
-  const { status } = await respondToWatch(
-    dependencies,
-    ingestEndpoint,
-    buildReportRequest(watch.credentials, JSON.stringify(report)),
-  );
+  const { status } = await watch.postReport(JSON.stringify(report));
 
   expect(status).toBe(503);
   expect(await readDatabase(dependencies)).toEqual(documentsBefore);

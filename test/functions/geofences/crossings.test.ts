@@ -97,7 +97,7 @@ it('raises one alert for five concurrent reports of the same crossing', async ()
   await Promise.all(Array.from({ length: 5 }, () => watch.sendFix(INSIDE)));
 
   expect(await watch.readAlertTypes()).toEqual(['fence_enter']);
-  expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+  expect(watch.listPushRecipients()).toEqual(['alex', 'sam']);
 });
 
 it('tests every geofence of a watch that has more than 20', async () => {

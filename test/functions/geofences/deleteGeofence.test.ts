@@ -7,7 +7,7 @@ import { setUpWatch } from '../support/watchHarness';
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
 
-function deleteAs(userId: string, geofenceId: string) {
+function deleteGeofenceAs(userId: string, geofenceId: string) {
   return deleteGeofence(
     dependencies,
     buildInvocation(userId, { watchId: watch.id, geofenceId }),
@@ -20,7 +20,7 @@ it.each([
 ])('lets %s delete the geofence of a co-guardian', async (_role, userId) => {
   const geofenceId = await watch.addGeofence({ ownerId: 'alex' });
 
-  await deleteAs(userId, geofenceId);
+  await deleteGeofenceAs(userId, geofenceId);
 
   expect(await watch.readCollection('geofences')).toEqual([]);
 });
@@ -28,9 +28,24 @@ it.each([
 it('refuses a co-guardian who is not the owner', async () => {
   const geofenceId = await watch.addGeofence({ ownerId: 'sam' });
 
-  await expectErrorCode(deleteAs('alex', geofenceId), 'permission-denied');
+  await expectErrorCode(
+    deleteGeofenceAs('alex', geofenceId),
+    'permission-denied',
+  );
 });
 
 it('succeeds for a geofence that is already deleted', async () => {
-  await expect(deleteAs('alex', 'deleted')).resolves.toBeUndefined();
+  await expect(deleteGeofenceAs('alex', 'deleted')).resolves.toBeUndefined();
+});
+
+it('deletes a geofence with any id that a client can choose', async () => {
+  const geofenceId = 'St. Mary’s';
+  await watch.ref
+    .collection('geofences')
+    .doc(geofenceId)
+    .set({ ownerId: 'alex' });
+
+  await deleteGeofenceAs('sam', geofenceId);
+
+  expect(await watch.readCollection('geofences')).toEqual([]);
 });

@@ -25,7 +25,7 @@ function addExpectedArrival(
 }
 
 /** Reports a fix one second before the given minute after START_TIME, and processes the deadlines at that minute. */
-async function checkAtMinute(minute: number, fix: object) {
+async function checkArrivalAtMinute(minute: number, fix: object) {
   dependencies.setCurrentTime(START_TIME + minute * MINUTE_MS - 2 * SECOND_MS);
   await watch.sendFix(fix);
   await watch.processDeadlinesAfter(SECOND_MS);
@@ -33,9 +33,9 @@ async function checkAtMinute(minute: number, fix: object) {
 
 it('raises arrival_missed with the last position when the child is outside', async () => {
   await addExpectedArrival();
-  await checkAtMinute(1, OUTSIDE);
+  await checkArrivalAtMinute(1, OUTSIDE);
 
-  await checkAtMinute(30, OUTSIDE);
+  await checkArrivalAtMinute(30, OUTSIDE);
 
   expect(await watch.readAlerts()).toMatchObject([
     {
@@ -55,7 +55,7 @@ it('raises arrival_missed with the last position when the child is outside', asy
 it('raises no alert before the expected time', async () => {
   await addExpectedArrival();
 
-  await checkAtMinute(29, OUTSIDE);
+  await checkArrivalAtMinute(29, OUTSIDE);
 
   expect(await watch.readAlerts()).toEqual([]);
 });
@@ -63,8 +63,8 @@ it('raises no alert before the expected time', async () => {
 it('raises no alert when the child is inside, nor when they leave afterwards', async () => {
   await addExpectedArrival({}, { trigger: 'enter' });
 
-  await checkAtMinute(30, INSIDE);
-  await checkAtMinute(90, OUTSIDE);
+  await checkArrivalAtMinute(30, INSIDE);
+  await checkArrivalAtMinute(90, OUTSIDE);
 
   expect(await watch.readAlerts()).toEqual([]);
 });
@@ -72,9 +72,9 @@ it('raises no alert when the child is inside, nor when they leave afterwards', a
 it('raises one alert on each expected day', async () => {
   await addExpectedArrival();
 
-  await checkAtMinute(30, OUTSIDE);
-  await checkAtMinute(90, OUTSIDE);
-  await checkAtMinute(24 * 60 + 30, OUTSIDE);
+  await checkArrivalAtMinute(30, OUTSIDE);
+  await checkArrivalAtMinute(90, OUTSIDE);
+  await checkArrivalAtMinute(24 * 60 + 30, OUTSIDE);
 
   expect(await watch.readAlertTypes()).toEqual([
     'arrival_missed',
@@ -108,7 +108,7 @@ it.each([
   async (_description, arrivalOverrides, overrides) => {
     await addExpectedArrival(arrivalOverrides, overrides);
 
-    await checkAtMinute(30, OUTSIDE);
+    await checkArrivalAtMinute(30, OUTSIDE);
 
     expect(await watch.readAlerts()).toEqual([]);
   },
@@ -116,7 +116,7 @@ it.each([
 
 it('follows up a late arrival with one push', async () => {
   await addExpectedArrival();
-  await checkAtMinute(30, OUTSIDE);
+  await checkArrivalAtMinute(30, OUTSIDE);
 
   await watch.sendFix(INSIDE);
   await watch.sendFix(INSIDE);
@@ -130,10 +130,10 @@ it('follows up a late arrival with one push', async () => {
 describe('after a change of Watch.timeZone', () => {
   it('checks at the expected time in the new zone', async () => {
     await addExpectedArrival({ minuteOfDay: 9 * 60 + 30 });
-    await checkAtMinute(1, OUTSIDE);
+    await checkArrivalAtMinute(1, OUTSIDE);
 
     await watch.ref.update({ timeZone: 'America/Denver' });
-    await checkAtMinute(30, OUTSIDE);
+    await checkArrivalAtMinute(30, OUTSIDE);
 
     expect(await watch.readAlerts()).toMatchObject([
       { expectedAt: Timestamp.fromDate(new Date('2027-01-11T09:30:00-07:00')) },
@@ -142,20 +142,20 @@ describe('after a change of Watch.timeZone', () => {
 
   it('does not check at the expected time in the old zone', async () => {
     await addExpectedArrival();
-    await checkAtMinute(1, OUTSIDE);
+    await checkArrivalAtMinute(1, OUTSIDE);
 
     await watch.ref.update({ timeZone: 'Pacific/Honolulu' });
-    await checkAtMinute(30, OUTSIDE);
+    await checkArrivalAtMinute(30, OUTSIDE);
 
     expect(await watch.readAlerts()).toEqual([]);
   });
 
   it('raises no second alert when the expected time occurs again on the same date', async () => {
     await addExpectedArrival();
-    await checkAtMinute(30, OUTSIDE);
+    await checkArrivalAtMinute(30, OUTSIDE);
 
     await watch.ref.update({ timeZone: 'Pacific/Honolulu' });
-    await checkAtMinute(150, OUTSIDE);
+    await checkArrivalAtMinute(150, OUTSIDE);
 
     expect(await watch.readAlertTypes()).toEqual(['arrival_missed']);
   });

@@ -9,7 +9,11 @@ import { setUpDependencies, START_TIME } from '../support/dependencies';
 import { createDevice, createUser } from '../support/fixtures';
 import { buildInvocation } from '../support/invocation';
 import { buildPairingRequest } from '../support/pairingRequest';
-import { findPathsContaining, readDatabase } from '../support/readDatabase';
+import {
+  findPathsContaining,
+  readDatabase,
+  readDocument,
+} from '../support/readDatabase';
 import { buildEvent, buildFix, INSIDE } from '../support/reportItems';
 
 const dependencies = setUpDependencies();
@@ -20,15 +24,15 @@ beforeEach(async () => {
   await createUser(dependencies, { authSubject: 'sam' });
 });
 
-function claimByImei(overrides: object = {}) {
+function claimWatchByImei(overrides: object = {}) {
   return pairWatch(
     dependencies,
     buildInvocation('sam', buildPairingRequest(device.imei, overrides)),
   );
 }
 
-function claimByQrCode() {
-  return claimByImei({
+function claimWatchByQrCode() {
+  return claimWatchByImei({
     pairingToken: parsePairingUri(device.pairingUri)?.pairingToken,
   });
 }
@@ -41,10 +45,6 @@ function sendConfirmation(confirmationCode?: string) {
   return sendReport({
     events: [buildEvent('pairing_confirmed', START_TIME, { confirmationCode })],
   });
-}
-
-async function readDocument(path: string) {
-  return (await dependencies.firestore.doc(path).get()).data();
 }
 
 describe('an unclaimed watch', () => {
@@ -75,7 +75,7 @@ describe('an unclaimed watch', () => {
       configVersion,
     });
 
-    const { confirmationCode } = await claimByImei();
+    const { confirmationCode } = await claimWatchByImei();
 
     expect((await poll).config).toMatchObject({
       bindingState: 'pending',
@@ -86,11 +86,13 @@ describe('an unclaimed watch', () => {
 
 describe('a QR claim', () => {
   it('is bound by the next report, whose data is stored', async () => {
-    const { watchId } = await claimByQrCode();
+    const { watchId } = await claimWatchByQrCode();
 
     await sendReport({ batteryPct: 72, fixes: [buildFix(START_TIME)] });
 
-    expect(await readDocument(`watches/${watchId}`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `watches/${watchId}`),
+    ).toMatchObject({
       bindingState: 'bound',
       claimantId: null,
       claimantRelationship: null,
@@ -102,11 +104,13 @@ describe('a QR claim', () => {
   });
 
   it('makes the claimant the primary guardian', async () => {
-    const { watchId } = await claimByQrCode();
+    const { watchId } = await claimWatchByQrCode();
 
     await sendReport();
 
-    expect(await readDocument(`guardianships/${watchId}_sam`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `guardianships/${watchId}_sam`),
+    ).toMatchObject({
       role: 'primary',
       state: 'active',
       relationship: 'Mom',
@@ -114,7 +118,7 @@ describe('a QR claim', () => {
   });
 
   it('records one watch_paired audit event', async () => {
-    await claimByQrCode();
+    await claimWatchByQrCode();
 
     await sendReport();
     await sendReport();
@@ -125,7 +129,7 @@ describe('a QR claim', () => {
   });
 
   it('rotates the pairing token', async () => {
-    const { watchId } = await claimByQrCode();
+    const { watchId } = await claimWatchByQrCode();
     await sendReport();
 
     await unpairWatch(dependencies, buildInvocation('sam', { watchId }));
@@ -136,7 +140,7 @@ describe('a QR claim', () => {
   });
 
   it('is not bound after 10 minutes, even if processDeadlines has not run', async () => {
-    await claimByQrCode();
+    await claimWatchByQrCode();
 
     dependencies.advanceTime(10 * MINUTE_MS);
 
@@ -144,7 +148,7 @@ describe('a QR claim', () => {
   });
 
   it('is not bound once the account of its claimant is deleted', async () => {
-    await claimByQrCode();
+    await claimWatchByQrCode();
 
     await dependencies.firestore.doc('users/sam').delete();
 
@@ -154,7 +158,7 @@ describe('a QR claim', () => {
 
 describe('a typed claim', () => {
   it('receives no watch data before it is confirmed', async () => {
-    await claimByImei();
+    await claimWatchByImei();
     const documentsBefore = await readDatabase(dependencies);
 
     await sendReport({ batteryPct: 72, fixes: [buildFix(START_TIME)] });
@@ -163,7 +167,7 @@ describe('a typed claim', () => {
   });
 
   it('stays pending after a confirmation with another code', async () => {
-    const { confirmationCode } = await claimByImei();
+    const { confirmationCode } = await claimWatchByImei();
 
     const { config } = await sendConfirmation(
       confirmationCode === '0000' ? '0001' : '0000',
@@ -173,7 +177,7 @@ describe('a typed claim', () => {
   });
 
   it('is bound by a confirmation with its code', async () => {
-    const { confirmationCode } = await claimByImei();
+    const { confirmationCode } = await claimWatchByImei();
 
     const { config } = await sendConfirmation(confirmationCode);
 
@@ -181,18 +185,22 @@ describe('a typed claim', () => {
   });
 
   it('expires after 10 minutes and releases the device', async () => {
-    const { watchId } = await claimByImei();
+    const { watchId } = await claimWatchByImei();
 
     dependencies.advanceTime(10 * MINUTE_MS);
     await processDueDeadlines(dependencies);
 
-    expect(await readDocument(`watches/${watchId}`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `watches/${watchId}`),
+    ).toMatchObject({
       bindingState: 'unbound',
       unboundReason: 'expired',
       claimantId: 'sam',
       confirmationCode: null,
     });
-    expect(await readDocument(`devices/${device.imei}`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `devices/${device.imei}`),
+    ).toMatchObject({
       watchId: null,
     });
   });

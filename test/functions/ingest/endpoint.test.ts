@@ -1,27 +1,15 @@
 import { MINUTE_MS } from '@pipit/domain/limits';
 import { Timestamp } from 'firebase-admin/firestore';
-import { respondToWatch } from '../../../functions/src/devices/watchEndpoint';
-import { ingestEndpoint } from '../../../functions/src/ingest/ingestEndpoint';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
+import { formatAuthorization } from '../support/formatAuthorization';
 import { buildFix } from '../support/reportItems';
 import { setUpWatch } from '../support/watchHarness';
-import {
-  buildReportRequest,
-  formatAuthorization,
-} from '../support/watchRequest';
 
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
 
-function postReport(body: string, overrides: object = {}) {
-  return respondToWatch(dependencies, ingestEndpoint, {
-    ...buildReportRequest(watch.credentials, body),
-    ...overrides,
-  });
-}
-
 it('answers a heartbeat with 200 and the config', async () => {
-  expect(await postReport('{}')).toMatchObject({
+  expect(await watch.postReport('{}')).toMatchObject({
     status: 200,
     body: { rejectedItems: [], config: { bindingState: 'bound' } },
   });
@@ -30,7 +18,7 @@ it('answers a heartbeat with 200 and the config', async () => {
 it.each(['', '{"batteryPct":', '[]', 'null', '"text"', '7'])(
   'answers 400 for the body %j',
   async body => {
-    expect((await postReport(body)).status).toBe(400);
+    expect((await watch.postReport(body)).status).toBe(400);
   },
 );
 
@@ -40,7 +28,7 @@ it.each([
   'Basic',
   `Basic ${btoa('devices/a:secret')}`,
 ])('answers 401 for the Authorization header %j', async authorization => {
-  expect((await postReport('{}', { authorization })).status).toBe(401);
+  expect((await watch.postReport('{}', { authorization })).status).toBe(401);
 });
 
 it('answers an unknown IMEI and a wrong secret with the same 401', async () => {
@@ -53,23 +41,23 @@ it('answers an unknown IMEI and a wrong secret with the same 401', async () => {
     deviceSecret: 'wrong',
   });
 
-  const response = await postReport('{}', { authorization: unknownImei });
+  const response = await watch.postReport('{}', { authorization: unknownImei });
 
   expect(response.status).toBe(401);
-  expect(await postReport('{}', { authorization: wrongSecret })).toEqual(
+  expect(await watch.postReport('{}', { authorization: wrongSecret })).toEqual(
     response,
   );
 });
 
 it('answers 405 for GET', async () => {
-  expect((await postReport('{}', { method: 'GET' })).status).toBe(405);
+  expect((await watch.postReport('{}', { method: 'GET' })).status).toBe(405);
 });
 
 it.each([
   ['a body over 1 MB', { padding: 'x'.repeat(1_000_000) }],
   ['501 fixes', { fixes: Array(501).fill(buildFix(START_TIME)) }],
 ])('answers 413 for %s', async (_description, report) => {
-  expect((await postReport(JSON.stringify(report))).status).toBe(413);
+  expect((await watch.postReport(JSON.stringify(report))).status).toBe(413);
 });
 
 describe('after 119 reports in a minute', () => {
@@ -83,12 +71,12 @@ describe('after 119 reports in a minute', () => {
   );
 
   it('accepts one more report and answers the next with 429', async () => {
-    expect((await postReport('{}')).status).toBe(200);
-    expect((await postReport('{}')).status).toBe(429);
+    expect((await watch.postReport('{}')).status).toBe(200);
+    expect((await watch.postReport('{}')).status).toBe(429);
   });
 
   it('accepts an SOS beyond the limit', async () => {
-    await postReport('{}');
+    await watch.postReport('{}');
 
     await watch.sendEvent('sos');
 
@@ -96,10 +84,10 @@ describe('after 119 reports in a minute', () => {
   });
 
   it('accepts reports again in the next minute', async () => {
-    await postReport('{}');
+    await watch.postReport('{}');
 
     dependencies.advanceTime(MINUTE_MS);
 
-    expect((await postReport('{}')).status).toBe(200);
+    expect((await watch.postReport('{}')).status).toBe(200);
   });
 });

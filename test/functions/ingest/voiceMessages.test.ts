@@ -32,7 +32,7 @@ it('pushes a resent voice message once to each guardian', async () => {
   await watch.sendReport(report);
   await watch.sendReport(report);
 
-  expect(watch.listPushedUserIds()).toEqual(['alex', 'sam']);
+  expect(watch.listPushRecipients()).toEqual(['alex', 'sam']);
 });
 
 it('pushes only to guardians whose messages toggle is on', async () => {
@@ -55,5 +55,5 @@ it('sends no SMS when the push of a voice message is not confirmed', async () =>
 
   await watch.processDeadlinesAfter(MINUTE_MS);
 
-  expect(watch.listTextedPhones()).toEqual([]);
+  expect(watch.listSmsRecipients()).toEqual([]);
 });

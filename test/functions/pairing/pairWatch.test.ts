@@ -12,6 +12,7 @@ import {
 } from '../support/fixtures';
 import { buildInvocation } from '../support/invocation';
 import { buildPairingRequest } from '../support/pairingRequest';
+import { readDocument } from '../support/readDatabase';
 
 const dependencies = setUpDependencies();
 
@@ -25,26 +26,24 @@ beforeEach(async () => {
   await createUser(dependencies, { authSubject: 'alex' });
 });
 
-function claimByImei(userId: string, overrides: object = {}) {
+function claimWatchByImei(userId: string, overrides: object = {}) {
   return pairWatch(
     dependencies,
     buildInvocation(userId, buildPairingRequest(imei, overrides)),
   );
 }
 
-function claimByQrCode(userId: string) {
-  return claimByImei(userId, { pairingToken });
-}
-
-async function readDocument(path: string) {
-  return (await dependencies.firestore.doc(path).get()).data();
+function claimWatchByQrCode(userId: string) {
+  return claimWatchByImei(userId, { pairingToken });
 }
 
 describe('a new claim', () => {
   it('is pending for 10 min', async () => {
-    const { watchId } = await claimByQrCode('sam');
+    const { watchId } = await claimWatchByQrCode('sam');
 
-    expect(await readDocument(`watches/${watchId}`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `watches/${watchId}`),
+    ).toMatchObject({
       nickname: 'Leo',
       bindingState: 'pending',
       claimantId: 'sam',
@@ -53,28 +52,34 @@ describe('a new claim', () => {
   });
 
   it('needs no confirmation code after a scan', async () => {
-    expect(await claimByQrCode('sam')).not.toHaveProperty('confirmationCode');
+    expect(await claimWatchByQrCode('sam')).not.toHaveProperty(
+      'confirmationCode',
+    );
   });
 
   it('gets a 4-digit confirmation code after a typed IMEI', async () => {
-    const { watchId, confirmationCode } = await claimByImei('sam');
+    const { watchId, confirmationCode } = await claimWatchByImei('sam');
 
     expect(confirmationCode).toMatch(/^\d{4}$/);
-    expect(await readDocument(`watches/${watchId}`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `watches/${watchId}`),
+    ).toMatchObject({
       confirmationCode,
     });
   });
 
   it('stores typed input in its normalized form', async () => {
-    const { watchId } = await claimByImei('sam', {
+    const { watchId } = await claimWatchByImei('sam', {
       imei: `IMEI: ${imei.slice(0, 2)}-${imei.slice(2)}`,
-      nickname: ' Zoë ',
+      nickname: ' Zoë 🦊 ',
       simE164: '+1 541.555.0117',
     });
 
-    expect(await readDocument(`watches/${watchId}`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `watches/${watchId}`),
+    ).toMatchObject({
       imei,
-      nickname: 'Zoë',
+      nickname: 'Zoë 🦊',
       simE164: '+15415550117',
     });
   });
@@ -82,6 +87,7 @@ describe('a new claim', () => {
   it.each([
     ['imei', '35209900176148'],
     ['nickname', ' '],
+    ['nickname', 'Mia \ud83e'],
     ['birthdate', '2019-02-30'],
     ['simE164', '555'],
     ['relationship', 'a'.repeat(41)],
@@ -91,7 +97,7 @@ describe('a new claim', () => {
     'is refused with the name of the field when %s is %j',
     async (field, value) => {
       await expect(
-        claimByImei('sam', { [field]: value }),
+        claimWatchByImei('sam', { [field]: value }),
       ).rejects.toMatchObject({
         code: 'invalid-argument',
         message: expect.stringContaining(`${field}: `),
@@ -101,14 +107,14 @@ describe('a new claim', () => {
 
   it('is refused for an unknown IMEI', async () => {
     await expectFailure(
-      claimByImei('sam', { imei: '000000000000000' }),
+      claimWatchByImei('sam', { imei: '000000000000000' }),
       'watch_unknown',
     );
   });
 
   it('is refused for an incorrect pairing token', async () => {
     await expectFailure(
-      claimByImei('sam', { pairingToken: 'old' }),
+      claimWatchByImei('sam', { pairingToken: 'old' }),
       'pairing_token_invalid',
     );
   });
@@ -116,11 +122,11 @@ describe('a new claim', () => {
   it('is refused after 10 failed attempts in an hour', async () => {
     for (let index = 0; index < 10; index++) {
       await expect(
-        claimByImei('sam', { pairingToken: 'old' }),
+        claimWatchByImei('sam', { pairingToken: 'old' }),
       ).rejects.toThrow();
     }
 
-    await expectFailure(claimByQrCode('sam'), 'rate_limited');
+    await expectFailure(claimWatchByQrCode('sam'), 'rate_limited');
   });
 });
 
@@ -129,7 +135,7 @@ describe('a claim on a bound watch', () => {
     const { pairingUri } = await createBoundWatch(dependencies);
 
     await expectFailure(
-      claimByImei('sam', parsePairingUri(pairingUri)!),
+      claimWatchByImei('sam', parsePairingUri(pairingUri)!),
       'watch_already_bound',
     );
   });
@@ -138,7 +144,7 @@ describe('a claim on a bound watch', () => {
     const watch = await createBoundWatch(dependencies, { primaryId: 'sam' });
 
     await expectFailure(
-      claimByImei('sam', { imei: watch.imei }),
+      claimWatchByImei('sam', { imei: watch.imei }),
       'already_guardian',
     );
   });
@@ -146,21 +152,25 @@ describe('a claim on a bound watch', () => {
 
 describe('competing claims', () => {
   it('replaces a typed claim with a scanned one', async () => {
-    const typedClaim = await claimByImei('alex');
+    const typedClaim = await claimWatchByImei('alex');
 
-    const { watchId } = await claimByQrCode('sam');
+    const { watchId } = await claimWatchByQrCode('sam');
 
-    expect(await readDocument(`devices/${imei}`)).toMatchObject({ watchId });
-    expect(await readDocument(`watches/${typedClaim.watchId}`)).toMatchObject({
+    expect(await readDocument(dependencies, `devices/${imei}`)).toMatchObject({
+      watchId,
+    });
+    expect(
+      await readDocument(dependencies, `watches/${typedClaim.watchId}`),
+    ).toMatchObject({
       bindingState: 'unbound',
       unboundReason: 'replaced',
     });
   });
 
   it.each([
-    ['typed', 'typed', claimByImei, claimByImei],
-    ['scanned', 'typed', claimByQrCode, claimByImei],
-    ['scanned', 'scanned', claimByQrCode, claimByQrCode],
+    ['typed', 'typed', claimWatchByImei, claimWatchByImei],
+    ['scanned', 'typed', claimWatchByQrCode, claimWatchByImei],
+    ['scanned', 'scanned', claimWatchByQrCode, claimWatchByQrCode],
   ])(
     'keeps a %s claim against a %s one',
     async (_first, _second, createFirstClaim, createSecondClaim) => {
@@ -171,45 +181,51 @@ describe('competing claims', () => {
   );
 
   it('expires a claim that is past its deadline', async () => {
-    const { watchId } = await claimByQrCode('alex');
+    const { watchId } = await claimWatchByQrCode('alex');
     dependencies.advanceTime(10 * MINUTE_MS);
 
-    await claimByImei('sam');
+    await claimWatchByImei('sam');
 
-    expect(await readDocument(`watches/${watchId}`)).toMatchObject({
+    expect(
+      await readDocument(dependencies, `watches/${watchId}`),
+    ).toMatchObject({
       unboundReason: 'expired',
     });
   });
 
   it('deletes the caller’s own earlier claim', async () => {
-    const { watchId } = await claimByImei('sam');
+    const { watchId } = await claimWatchByImei('sam');
 
-    await claimByImei('sam');
+    await claimWatchByImei('sam');
 
-    expect(await readDocument(`watches/${watchId}`)).toBeUndefined();
+    expect(
+      await readDocument(dependencies, `watches/${watchId}`),
+    ).toBeUndefined();
   });
 });
 
 describe('unpairWatch by the claimant', () => {
   it('frees the device of a pending claim', async () => {
-    const { watchId } = await claimByImei('sam');
+    const { watchId } = await claimWatchByImei('sam');
 
     await unpairWatch(dependencies, buildInvocation('sam', { watchId }));
 
-    expect(await readDocument(`devices/${imei}`)).toMatchObject({
+    expect(await readDocument(dependencies, `devices/${imei}`)).toMatchObject({
       watchId: null,
     });
   });
 
   it('dismisses a failed claim without affecting the claim that replaced it', async () => {
-    const failedClaim = await claimByImei('alex');
-    const { watchId } = await claimByQrCode('sam');
+    const failedClaim = await claimWatchByImei('alex');
+    const { watchId } = await claimWatchByQrCode('sam');
 
     await unpairWatch(dependencies, buildInvocation('alex', failedClaim));
 
     expect(
-      await readDocument(`watches/${failedClaim.watchId}`),
+      await readDocument(dependencies, `watches/${failedClaim.watchId}`),
     ).toBeUndefined();
-    expect(await readDocument(`devices/${imei}`)).toMatchObject({ watchId });
+    expect(await readDocument(dependencies, `devices/${imei}`)).toMatchObject({
+      watchId,
+    });
   });
 });

@@ -6,6 +6,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { randomInt, randomUUID } from 'node:crypto';
 import { buildUser } from '../../../functions/src/account/buildUser';
 import { provisionDevice } from '../../../functions/src/devices/provisionDevice';
+import { buildGuardianship } from '../../../functions/src/family/guardianship';
 import { buildPendingWatch } from '../../../functions/src/pairing/pendingWatch';
 import type { Dependencies } from '../../../functions/src/runtime/dependencies';
 import {
@@ -51,18 +52,15 @@ export async function addGuardian(
   const userId = overrides.userId ?? (await createUser(dependencies));
   const user = await getCollection(firestore, 'users').doc(userId).get();
   await getGuardianshipRef(getWatchRef(firestore, watchId), userId).set({
-    watchId,
-    userId,
-    role: 'co',
-    state: 'active',
-    relationship: 'Dad',
-    invitedBy: null,
-    createdAt: Timestamp.fromMillis(getCurrentTime()),
-    email: user.get('email'),
-    displayName: user.get('displayName'),
-    phoneE164: user.get('phoneE164'),
-    watchNickname: 'Mia',
-    invitedByName: null,
+    ...buildGuardianship({
+      watchId,
+      watchNickname: 'Mia',
+      user: user.data()!,
+      role: 'co',
+      state: 'active',
+      relationship: 'Dad',
+      createdAt: getCurrentTime(),
+    }),
     ...overrides,
   });
   return userId;

@@ -4,6 +4,10 @@ interface QueryResult {
   document?: { name: string; fields: object };
 }
 
+export async function readDocument({ firestore }: Dependencies, path: string) {
+  return (await firestore.doc(path).get()).data();
+}
+
 /** Returns the fields of every document of every collection as JSON text, keyed by path. */
 export async function readDatabase({ auth }: Dependencies) {
   const response = await fetch(

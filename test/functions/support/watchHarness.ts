@@ -1,11 +1,15 @@
 import { SECOND_MS } from '@pipit/domain/limits';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import { processDueDeadlines } from '../../../functions/src/deadlines/processDeadlines';
+import { respondToWatch } from '../../../functions/src/devices/watchEndpoint';
+import { downlinkEndpoint } from '../../../functions/src/downlink/downlinkEndpoint';
 import { pollDownlink } from '../../../functions/src/downlink/pollDownlink';
+import { ingestEndpoint } from '../../../functions/src/ingest/ingestEndpoint';
 import { ingestReport } from '../../../functions/src/ingest/ingestReport';
 import type { TestDependencies } from './dependencies';
 import { createFamily, type Family } from './family';
 import { buildGeofence } from './fixtures';
+import { formatAuthorization } from './formatAuthorization';
 import { buildEvent, buildFix } from './reportItems';
 
 /** Creates the family of createFamily before each test, and returns the operations on its watch. */
@@ -30,6 +34,24 @@ export function setUpWatch(dependencies: TestDependencies) {
     get credentials() {
       return { imei: family.imei, deviceSecret: family.deviceSecret };
     },
+
+    /** Passes an HTTP request with this body to the endpoint, and returns its status and body. */
+    postReport: (body: string, overrides: object = {}) =>
+      respondToWatch(dependencies, ingestEndpoint, {
+        method: 'POST',
+        authorization: formatAuthorization(family),
+        query: {},
+        rawBody: Buffer.from(body),
+        ...overrides,
+      }),
+    /** Passes an HTTP request with this query to the endpoint, and returns its status and body. */
+    requestDownlink: (query: unknown, overrides: object = {}) =>
+      respondToWatch(dependencies, downlinkEndpoint, {
+        method: 'GET',
+        authorization: formatAuthorization(family),
+        query,
+        ...overrides,
+      }),
 
     sendReport: (body: unknown = {}) =>
       ingestReport(dependencies, family, body),
@@ -111,12 +133,12 @@ export function setUpWatch(dependencies: TestDependencies) {
     readAlertTypes: async () =>
       (await watch.readAlerts()).map(({ type }) => type),
     /** Sorted. */
-    listPushedUserIds: () =>
+    listPushRecipients: () =>
       dependencies.pushSender.pushes.map(({ userId }) => userId).sort(),
     listPushesTo: (userId: string) =>
       dependencies.pushSender.pushes.filter(push => push.userId === userId),
     /** Sorted. */
-    listTextedPhones: () =>
+    listSmsRecipients: () =>
       dependencies.mailer.smsMessages.map(({ phoneE164 }) => phoneE164).sort(),
   };
   return watch;
