@@ -2,11 +2,16 @@ import type { ScreenPoint, Size } from './viewport';
 
 /** The distance from a pin's center to the near edge of its label. */
 const LABEL_OFFSET = 13;
-/** Clears the child's marker when that is on the pin. */
+/** The fallback beside a pin. It clears the child's marker when that is on the pin. */
 const FAR_LABEL_OFFSET = 27;
 const MIN_LABEL_SPACING = 2;
 
 export type Rectangle = ScreenPoint & Size;
+
+interface Label {
+  pin: ScreenPoint;
+  size: Size;
+}
 
 function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   return (
@@ -28,8 +33,8 @@ function countCoveredPoints(
 
 /** Returns the frames around pin that lie inside bounds, in order of preference. */
 function listCandidateFrames(
-  pin: ScreenPoint,
-  { width, height }: Size,
+  { pin, size: { width, height } }: Label,
+  sideOffset: number,
   bounds: Size,
 ): Rectangle[] {
   const maxX = bounds.width - width;
@@ -39,16 +44,15 @@ function listCandidateFrames(
       x: Math.max(0, Math.min(maxX, pin.x - pinInset)),
       y,
     }));
-  const listSideOrigins = (offset: number): ScreenPoint[] =>
-    [pin.x + offset, pin.x - offset - width].map(x => ({
-      x,
-      y: pin.y - height / 2,
-    }));
+  const listSideOriginsAtY = (y: number): ScreenPoint[] => [
+    { x: pin.x + sideOffset, y },
+    { x: pin.x - sideOffset - width, y },
+  ];
   return [
     ...listOriginsAtY(pin.y + LABEL_OFFSET),
-    ...listSideOrigins(LABEL_OFFSET),
+    ...listSideOriginsAtY(pin.y - height / 2),
     ...listOriginsAtY(pin.y - LABEL_OFFSET - height),
-    ...listSideOrigins(FAR_LABEL_OFFSET),
+    ...listSideOriginsAtY(pin.y - height),
   ]
     .filter(({ x, y }) => x >= 0 && x <= maxX && y >= 0 && y <= maxY)
     .map(origin => ({ ...origin, width, height }));
@@ -62,11 +66,6 @@ interface LayoutConstraints {
   routePoints?: readonly ScreenPoint[];
 }
 
-interface Label {
-  pin: ScreenPoint;
-  size: Size;
-}
-
 /** Gives each label in turn its best free frame. A label without one is not in the result. */
 function assignFrames(
   labels: readonly Label[],
@@ -75,11 +74,14 @@ function assignFrames(
   const frames = new Map<Label, Rectangle>();
   for (const label of labels) {
     const occupiedFrames = [...obstacles, ...frames.values()];
-    const [bestCandidate] = listCandidateFrames(label.pin, label.size, bounds)
-      .filter(
-        frame =>
-          !occupiedFrames.some(occupied => areOverlapping(occupied, frame)),
-      )
+    const [nearFrames, farFrames] = [LABEL_OFFSET, FAR_LABEL_OFFSET].map(
+      sideOffset =>
+        listCandidateFrames(label, sideOffset, bounds).filter(
+          frame =>
+            !occupiedFrames.some(occupied => areOverlapping(occupied, frame)),
+        ),
+    );
+    const [bestCandidate] = (nearFrames.length > 0 ? nearFrames : farFrames)
       .map(frame => ({
         frame,
         coveredCount: countCoveredPoints(frame, routePoints),
@@ -105,7 +107,9 @@ export function layOutLabels(
       [...omittedLabels, ...frames.keys()],
       constraints,
     );
-    frames = reorderedFrames.size === labels.length ? reorderedFrames : frames;
+    if ([...frames.keys()].every(label => reorderedFrames.has(label))) {
+      frames = reorderedFrames;
+    }
   }
   return labels.map(label => frames.get(label) ?? null);
 }
