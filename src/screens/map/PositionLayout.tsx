@@ -1,11 +1,8 @@
-import { getCircleRegion } from '@pipit/domain/geo';
-import { getGeofenceCenter } from '@pipit/domain/geofence';
 import type { LocationFix } from '@pipit/domain/types/fix';
-import type { Geofence } from '@pipit/domain/types/geofence';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BackButton, HeaderRow } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { GeofenceOutline } from '../../components/map/GeofenceOutline';
@@ -17,21 +14,9 @@ import { useFollowedRegion } from '../../hooks/map/useFollowedRegion';
 import { usePositionRegion } from '../../hooks/map/usePositionRegion';
 import { useSharePosition } from '../../hooks/useSharePosition';
 import { useGeofences } from '../../hooks/useWatch';
+import { selectLabelledGeofences } from './geofenceLabels';
 
-const MIN_VISIBLE_RADIUS_M = 240;
-const MIN_LABELLED_WIDTH_FRACTION = 0.42;
-
-/** The label of a smaller circle would lie under the child's marker or under other labels. */
-function hasSpaceForLabel(
-  geofence: Geofence,
-  visibleLngDelta: number,
-): boolean {
-  const { lngDelta } = getCircleRegion(
-    getGeofenceCenter(geofence),
-    geofence.radiusM,
-  );
-  return lngDelta / visibleLngDelta >= MIN_LABELLED_WIDTH_FRACTION;
-}
+const MIN_VISIBLE_RADIUS_M = 300;
 
 interface PositionLayoutProps {
   watchId: string;
@@ -53,6 +38,12 @@ export function PositionLayout({
     usePositionRegion(fix, geofences, MIN_VISIBLE_RADIUS_M),
   );
   const [visibleLngDelta, setVisibleLngDelta] = useState(region.lngDelta);
+  const labelledGeofences = selectLabelledGeofences(
+    geofences,
+    fix,
+    visibleLngDelta,
+    useWindowDimensions().width,
+  );
   const sharePosition = useSharePosition(watchId);
   return (
     <MapScreen
@@ -83,7 +74,7 @@ export function PositionLayout({
         <GeofenceOutline
           key={geofence.id}
           geofence={geofence}
-          hasLabel={hasSpaceForLabel(geofence, visibleLngDelta)}
+          hasLabel={labelledGeofences.includes(geofence)}
         />
       ))}
       <PositionOverlay
