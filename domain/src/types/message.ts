@@ -1,6 +1,6 @@
 import type { EpochMs } from './common';
 
-/** A guardian creates a message as `sent`; `sending` and `failed` exist only in the outbox. */
+/** A guardian creates a message as `sent`; `sending` exists only in the outbox. */
 export type MessageStatus = 'sending' | 'sent' | 'delivered' | 'failed';
 
 /** watches/{watchId}/messages/{id} */
