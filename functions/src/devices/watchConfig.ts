@@ -2,7 +2,10 @@ import type { EpochMs, WithId } from '@pipit/domain/types/common';
 import { formatPairingUri } from '@pipit/domain/pairingUri';
 import type { WatchConfig } from '@pipit/domain/types/watchApi';
 import type { Timestamp } from 'firebase-admin/firestore';
-import { listFamilyPhones, type Recipients } from '../notifications/recipients';
+import {
+  listFamilyPhones,
+  type FamilyPhones,
+} from '../notifications/recipients';
 import { deriveDocumentId } from '../runtime/deriveDocumentId';
 import type { Device } from '../runtime/references';
 import type { StoredWatch } from '../runtime/serverDocuments';
@@ -38,17 +41,17 @@ function formatFutureTime(
 export function buildBoundConfig(
   device: Device,
   watch: StoredWatch,
-  recipients: Recipients,
+  family: FamilyPhones,
   currentTime: EpochMs,
 ): WatchConfig {
   const { schoolMode, allowedCallers } = watch;
-  const familyPhones = listFamilyPhones(recipients);
+  const familyPhones = listFamilyPhones(family);
   const callerPhones = allowedCallers.callers.map(caller => caller.phoneE164);
   return addConfigVersion(device, {
     bindingState: 'bound',
     locationIntervalMin: watch.locationIntervalMin,
     callKeyPhonesE164: familyPhones,
-    emergencyPhonesE164: recipients.emergencyPhonesE164,
+    emergencyPhonesE164: family.emergencyPhonesE164,
     liveTrackingUntil: formatFutureTime(watch.liveTrackingUntil, currentTime),
     timeZone: resolveTimeZone(watch.timeZone),
     schoolModeRanges: schoolMode.enabled

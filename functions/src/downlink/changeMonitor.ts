@@ -1,32 +1,42 @@
 /** A Firestore document reference or query. */
-export interface SnapshotSource {
-  onSnapshot(onNext: () => void, onError: (error: Error) => void): () => void;
+interface SnapshotSource<Snapshot> {
+  onSnapshot(
+    onNext: (snapshot: Snapshot) => void,
+    onError: (error: Error) => void,
+  ): () => void;
 }
 
-interface ChangeMonitor {
+export type SnapshotSources<Snapshots> = {
+  [Name in keyof Snapshots]: SnapshotSource<Snapshots[Name]>;
+};
+
+interface ChangeMonitor<Snapshots> {
   /**
-   * Resolves once signal is aborted or a source has changed since the previous
-   * call. The first call resolves when every listener is established, so no
-   * change after it is missed. Rejects when a listener fails.
+   * Resolves to the latest snapshots once signal is aborted or a source has changed
+   * since the previous call. The first call resolves when every listener is
+   * established, or to null if signal is aborted first. Rejects when a listener fails.
    */
-  waitForChange(): Promise<void>;
+  waitForChange(): Promise<Snapshots | null>;
   close(): void;
 }
 
-export function createChangeMonitor(
-  sources: SnapshotSource[],
+export function createChangeMonitor<Snapshots>(
+  sources: SnapshotSources<Snapshots>,
   signal: AbortSignal,
-): ChangeMonitor {
-  const connectingSources = new Set(sources);
+): ChangeMonitor<Snapshots> {
+  const sourceEntries = Object.entries<SnapshotSource<unknown>>(sources);
+  const snapshots: Record<string, unknown> = {};
+  let isEstablished = false;
   let hasChanged = false;
   let listenerError: Error | undefined;
   let resumeWaiter: (() => void) | undefined;
 
-  const unsubscribes = sources.map(source =>
+  const unsubscribes = sourceEntries.map(([name, source]) =>
     source.onSnapshot(
-      () => {
-        connectingSources.delete(source);
-        hasChanged = connectingSources.size === 0;
+      snapshot => {
+        snapshots[name] = snapshot;
+        isEstablished = Object.keys(snapshots).length === sourceEntries.length;
+        hasChanged = isEstablished;
         resumeWaiter?.();
       },
       error => {
@@ -48,6 +58,7 @@ export function createChangeMonitor(
         throw listenerError;
       }
       hasChanged = false;
+      return isEstablished ? ({ ...snapshots } as Snapshots) : null;
     },
     close() {
       unsubscribes.forEach(unsubscribe => unsubscribe());

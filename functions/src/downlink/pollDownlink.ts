@@ -1,13 +1,23 @@
 import { SECOND_MS } from '@pipit/domain/limits';
 import type { WithId } from '@pipit/domain/types/common';
+import type { Guardianship } from '@pipit/domain/types/family';
+import type { EmergencyContact } from '@pipit/domain/types/watch';
 import type { Downlink } from '@pipit/domain/types/watchApi';
-import type { Firestore } from 'firebase-admin/firestore';
+import type {
+  DocumentSnapshot,
+  Firestore,
+  QuerySnapshot,
+  Timestamp,
+} from 'firebase-admin/firestore';
 import {
   authenticateDevice,
   type DeviceCredentials,
 } from '../devices/authentication';
-import { buildBoundConfig, buildUnboundConfig } from '../devices/watchConfig';
-import { loadRecipients } from '../notifications/recipients';
+import { buildBoundConfig } from '../devices/watchConfig';
+import {
+  listEmergencyPhones,
+  listGuardianships,
+} from '../notifications/recipients';
 import type { Dependencies } from '../runtime/dependencies';
 import {
   getCollection,
@@ -16,9 +26,16 @@ import {
   queryActiveGuardianships,
   type Device,
 } from '../runtime/references';
-import { createChangeMonitor, type SnapshotSource } from './changeMonitor';
-import { deliverCommands, queryOpenCommands } from './deliverCommands';
-import { deliverMessages, queryUndeliveredMessages } from './deliverMessages';
+import type { StoredWatch } from '../runtime/serverDocuments';
+import { createChangeMonitor, type SnapshotSources } from './changeMonitor';
+import { queryOpenCommands } from './deliverCommands';
+import { queryUndeliveredMessages } from './deliverMessages';
+import {
+  deliverItems,
+  loadDevice,
+  loadDownlink,
+  type PendingItems,
+} from './loadDownlink';
 
 interface PollOptions {
   timeoutS: number;
@@ -28,76 +45,65 @@ interface PollOptions {
   signal?: AbortSignal;
 }
 
-async function loadDevice(
-  firestore: Firestore,
-  { imei, deviceSecret }: DeviceCredentials,
-): Promise<WithId<Device>> {
-  return authenticateDevice(
-    await getCollection(firestore, 'devices').doc(imei).get(),
-    deviceSecret,
-  );
+interface DeviceSnapshots {
+  device: DocumentSnapshot<Device>;
 }
 
 /** A guardian's phoneE164 is copied to their Guardianship, so User documents need no listener. */
-function listDownlinkSources(
-  firestore: Firestore,
-  device: WithId<Device>,
-): SnapshotSource[] {
-  const deviceRef = getCollection(firestore, 'devices').doc(device.id);
-  if (!device.watchId) {
-    return [deviceRef];
-  }
-  const watchRef = getWatchRef(firestore, device.watchId);
-  return [
-    deviceRef,
-    watchRef,
-    queryActiveGuardianships(watchRef),
-    queryOpenCommands(watchRef),
-    queryUndeliveredMessages(watchRef),
-    getWatchCollection(watchRef, 'emergencyContacts'),
-  ];
+interface WatchSnapshots extends DeviceSnapshots, PendingItems {
+  watch: DocumentSnapshot<StoredWatch>;
+  guardianships: QuerySnapshot<Guardianship<Timestamp>>;
+  contacts: QuerySnapshot<EmergencyContact>;
 }
 
-async function loadDownlink(
-  { firestore, getCurrentTime }: Dependencies,
-  credentials: DeviceCredentials,
-): Promise<Downlink> {
-  const device = await loadDevice(firestore, credentials);
+type DownlinkSnapshots = DeviceSnapshots | WatchSnapshots;
+
+function getDownlinkSources(
+  firestore: Firestore,
+  device: WithId<Device>,
+): SnapshotSources<DownlinkSnapshots> {
+  const deviceRef = getCollection(firestore, 'devices').doc(device.id);
   if (!device.watchId) {
-    return {
-      commands: [],
-      messages: [],
-      config: buildUnboundConfig(device, undefined, getCurrentTime()),
-    };
+    return { device: deviceRef };
   }
   const watchRef = getWatchRef(firestore, device.watchId);
-  const [openCommands, undeliveredMessages] = await Promise.all([
-    queryOpenCommands(watchRef).get(),
-    queryUndeliveredMessages(watchRef).get(),
-  ]);
-  // Read after the items, so that they include each item's sender and each applied setting.
-  const [watchSnapshot, recipients] = await Promise.all([
-    watchRef.get(),
-    loadRecipients(watchRef),
-  ]);
-  const watch = watchSnapshot.data();
-  const currentTime = getCurrentTime();
-  if (watch?.bindingState !== 'bound') {
-    return {
-      commands: [],
-      messages: [],
-      config: buildUnboundConfig(device, watch, currentTime),
-    };
-  }
-  const [commands, messages] = await Promise.all([
-    deliverCommands(openCommands.docs, recipients.guardians, currentTime),
-    deliverMessages(undeliveredMessages.docs, recipients.guardians),
-  ]);
   return {
-    commands,
-    messages,
-    config: buildBoundConfig(device, watch, recipients, currentTime),
+    device: deviceRef,
+    watch: watchRef,
+    guardianships: queryActiveGuardianships(watchRef),
+    contacts: getWatchCollection(watchRef, 'emergencyContacts'),
+    openCommands: queryOpenCommands(watchRef),
+    undeliveredMessages: queryUndeliveredMessages(watchRef),
   };
+}
+
+/**
+ * Makes no read while no item is pending and the config is unchanged. Listeners
+ * are not consistent with each other, so a config that differs is read again.
+ */
+async function resolveDownlink(
+  dependencies: Dependencies,
+  credentials: DeviceCredentials,
+  snapshots: WatchSnapshots,
+  configVersion: string | undefined,
+): Promise<Downlink> {
+  const device = authenticateDevice(snapshots.device, credentials.deviceSecret);
+  const watch = snapshots.watch.data();
+  if (watch?.bindingState !== 'bound') {
+    return loadDownlink(dependencies, credentials);
+  }
+  if (!snapshots.openCommands.empty || !snapshots.undeliveredMessages.empty) {
+    return deliverItems(dependencies, device, snapshots.watch.ref, snapshots);
+  }
+  const familyPhones = {
+    guardians: listGuardianships(snapshots.guardianships),
+    emergencyPhonesE164: listEmergencyPhones(snapshots.contacts),
+  };
+  const currentTime = dependencies.getCurrentTime();
+  const config = buildBoundConfig(device, watch, familyPhones, currentTime);
+  return config.configVersion === configVersion
+    ? { commands: [], messages: [], config }
+    : loadDownlink(dependencies, credentials);
 }
 
 /** Resolves as soon as an item waits or the config differs from configVersion, else after timeoutS. */
@@ -112,15 +118,23 @@ export async function pollDownlink(
   const wait = new AbortController();
   signal?.addEventListener('abort', () => wait.abort());
   const device = await loadDevice(dependencies.firestore, credentials);
-  const monitor = createChangeMonitor(
-    listDownlinkSources(dependencies.firestore, device),
+  const monitor = createChangeMonitor<DownlinkSnapshots>(
+    getDownlinkSources(dependencies.firestore, device),
     wait.signal,
   );
   const timer = setTimeout(() => wait.abort(), timeoutS * SECOND_MS);
   try {
     while (true) {
-      await monitor.waitForChange();
-      const downlink = await loadDownlink(dependencies, credentials);
+      const snapshots = await monitor.waitForChange();
+      const downlink =
+        snapshots && 'watch' in snapshots
+          ? await resolveDownlink(
+              dependencies,
+              credentials,
+              snapshots,
+              configVersion,
+            )
+          : await loadDownlink(dependencies, credentials);
       const { commands, messages, config } = downlink;
       if (
         wait.signal.aborted ||

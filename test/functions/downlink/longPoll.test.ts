@@ -1,14 +1,12 @@
-import { SECOND_MS } from '@pipit/domain/limits';
 import { EventEmitter, once } from 'node:events';
 import { unpairWatch } from '../../../functions/src/deletion/unpairWatch';
-import { respondToWatch } from '../../../functions/src/devices/watchEndpoint';
-import { downlinkEndpoint } from '../../../functions/src/downlink/downlinkEndpoint';
+import { hashDeviceSecret } from '../../../functions/src/devices/deviceSecret';
 import { pollDownlink } from '../../../functions/src/downlink/pollDownlink';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
+import { formatAuthorization } from '../support/formatAuthorization';
 import { buildInvocation } from '../support/invocation';
 import { INSIDE } from '../support/reportItems';
 import { CONTACT_PHONE, SAM_PHONE, setUpWatch } from '../support/watchHarness';
-import { buildPollRequest } from '../support/watchRequest';
 
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
@@ -82,6 +80,39 @@ it('keeps waiting after a report that leaves the config unchanged', async () => 
   expect((await response).commands).toHaveLength(1);
 });
 
+it('reads only the device document outside its listeners while it is idle', async () => {
+  const { configVersion } = (await watch.pollDownlink()).config;
+  const getAll = jest.spyOn(dependencies.firestore, 'getAll');
+
+  await watch.pollDownlink({ timeoutS: 2, configVersion });
+
+  const readPaths = getAll.mock.calls.flat().map(({ path }) => path);
+  getAll.mockRestore();
+  expect(readPaths).toEqual([`devices/${watch.credentials.imei}`]);
+});
+
+it('gives a listen command the verified number while its Guardianship copy is stale', async () => {
+  const { response } = await startIdlePoll();
+  await watch.updateUser('sam', { phoneE164: CONTACT_PHONE });
+
+  await watch.addCommand('listen');
+
+  expect((await response).commands).toMatchObject([
+    { payload: { phoneE164: CONTACT_PHONE } },
+  ]);
+});
+
+it('ends with 401 when the device secret is replaced during the wait', async () => {
+  const { response } = await startIdlePoll();
+  const failure = response.catch(error => error);
+
+  await dependencies.firestore
+    .doc(`devices/${watch.credentials.imei}`)
+    .update({ secretHash: hashDeviceSecret('another secret') });
+
+  expect(await failure).toMatchObject({ status: 401 });
+});
+
 it('stops waiting when the connection closes', async () => {
   const connection = new AbortController();
   const { response } = await startIdlePoll(connection.signal);
@@ -96,12 +127,12 @@ it('answers with no items after timeoutS', async () => {
   const startTime = Date.now();
 
   const downlink = await watch.pollDownlink({
-    timeoutS: 1,
+    timeoutS: 0.3,
     configVersion: config.configVersion,
   });
 
   expect(downlink).toEqual({ commands: [], messages: [], config });
-  expect(Date.now() - startTime).toBeGreaterThanOrEqual(SECOND_MS);
+  expect(Date.now() - startTime).toBeGreaterThanOrEqual(300);
 });
 
 it.each([
@@ -111,22 +142,21 @@ it.each([
   [{ timeoutS: '-1' }, 400],
   [{ timeoutS: 'soon' }, 400],
 ])('answers the query %j at once with %d', async (query, expectedStatus) => {
-  const { status } = await respondToWatch(
-    dependencies,
-    downlinkEndpoint,
-    buildPollRequest(watch.credentials, query),
-  );
+  const { status } = await watch.requestDownlink(query);
 
   expect(status).toBe(expectedStatus);
 });
 
 it('answers a wrong secret at once with 401', async () => {
-  const request = buildPollRequest(
-    { ...watch.credentials, deviceSecret: 'wrong' },
+  const authorization = formatAuthorization({
+    ...watch.credentials,
+    deviceSecret: 'wrong',
+  });
+
+  const { status } = await watch.requestDownlink(
     { timeoutS: '300' },
+    { authorization },
   );
 
-  expect(
-    (await respondToWatch(dependencies, downlinkEndpoint, request)).status,
-  ).toBe(401);
+  expect(status).toBe(401);
 });
