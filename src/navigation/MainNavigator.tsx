@@ -76,7 +76,7 @@ export function MainNavigator(): ReactNode {
   );
 }
 
-/** The bottom of the stack. It is always mounted, so it opens the screens that outside events ask for. */
+/** The stack's first route. It stays mounted, so it navigates for notifications, open SOS alerts and links. */
 function HomeScreen(): ReactNode {
   useAlertNavigation();
   usePairingLinks();

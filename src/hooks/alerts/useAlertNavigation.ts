@@ -9,6 +9,17 @@ import { useStoredAlerts } from './useStoredAlerts';
 function usePushNavigation(): void {
   const navigation = useNavigation();
   const { pushGateway } = useAdapters();
+  const openSosAlerts = useStoredAlerts('openSosAlerts');
+
+  // A watch has one SosDetail route, so the notification of an earlier SOS must not replace an open one.
+  const openSosDetail = useEffectEvent((watchId: string, alertId: string) => {
+    const openSos = openSosAlerts.find(alert => alert.watchId === watchId);
+    navigation.navigate('SosDetail', {
+      watchId,
+      alertId: openSos?.id ?? alertId,
+    });
+  });
+
   useEffect(
     () =>
       pushGateway.onOpen(({ kind, watchId, alertId }) => {
@@ -16,11 +27,10 @@ function usePushNavigation(): void {
           navigation.navigate('Messages', { watchId });
         } else if (kind === 'sos_test') {
           navigation.navigate('SosTest', { watchId });
+        } else if (kind === 'alert' && alertId !== null) {
+          navigation.navigate('AlertDetail', { watchId, alertId });
         } else if (alertId !== null) {
-          navigation.navigate(kind === 'alert' ? 'AlertDetail' : 'SosDetail', {
-            watchId,
-            alertId,
-          });
+          openSosDetail(watchId, alertId);
         }
       }),
     [navigation, pushGateway],
