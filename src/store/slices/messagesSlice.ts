@@ -1,7 +1,7 @@
 import type { EpochMs, WithId } from '@pipit/domain/types/common';
 import type { Message } from '@pipit/domain/types/message';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { getActiveWatchIds, setOwnGuardianships } from './watchesSlice';
+import { retainActiveWatches, setOwnGuardianships } from './watchesSlice';
 
 export type WatchAction<Payload> = PayloadAction<Payload & { watchId: string }>;
 
@@ -49,12 +49,7 @@ export const messagesSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(setOwnGuardianships, (state, { payload }) =>
-      Object.fromEntries(
-        getActiveWatchIds(payload).map(watchId => [
-          watchId,
-          state[watchId] ?? { readAt: 0 },
-        ]),
-      ),
+      retainActiveWatches(state, payload, { readAt: 0 }),
     ),
 });
 

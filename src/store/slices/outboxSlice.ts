@@ -6,7 +6,7 @@ import {
   setLatestMessages,
   type WatchAction,
 } from './messagesSlice';
-import { getActiveWatchIds, setOwnGuardianships } from './watchesSlice';
+import { retainActiveWatches, setOwnGuardianships } from './watchesSlice';
 
 const MAX_SEND_FAILURES = 3;
 
@@ -95,12 +95,7 @@ export const outboxSlice = createSlice({
         ),
       )
       .addCase(setOwnGuardianships, (state, { payload }) =>
-        Object.fromEntries(
-          getActiveWatchIds(payload).map(watchId => [
-            watchId,
-            state[watchId] ?? { items: [], draft: '' },
-          ]),
-        ),
+        retainActiveWatches<Outbox>(state, payload, { items: [], draft: '' }),
       ),
 });
 

@@ -32,6 +32,20 @@ export function getActiveWatchIds(
     .map(guardianship => guardianship.watchId);
 }
 
+/** Returns one value per active guardianship, keyed by watchId: the existing one, or else initialValue. */
+export function retainActiveWatches<Value>(
+  valuesByWatchId: Record<string, Value | undefined>,
+  guardianships: readonly Guardianship[],
+  initialValue: Value,
+): Record<string, Value> {
+  return Object.fromEntries(
+    getActiveWatchIds(guardianships).map(watchId => [
+      watchId,
+      valuesByWatchId[watchId] ?? initialValue,
+    ]),
+  );
+}
+
 export const watchesSlice = createSlice({
   name: 'watches',
   initialState,
@@ -42,12 +56,7 @@ export const watchesSlice = createSlice({
       { payload }: PayloadAction<WithId<Guardianship>[]>,
     ) {
       state.ownGuardianships = payload;
-      state.entries = Object.fromEntries(
-        getActiveWatchIds(payload).map(watchId => [
-          watchId,
-          state.entries[watchId] ?? {},
-        ]),
-      );
+      state.entries = retainActiveWatches(state.entries, payload, {});
     },
     updateWatchEntry(
       state,

@@ -44,6 +44,18 @@ describe('the outbox', () => {
     ).toBe('first');
   });
 
+  it('keeps the outboxes of two new watches separate', () => {
+    const state = reduceActions(
+      setOwnGuardianships([
+        { watchId: 'leo', state: 'active' },
+        { watchId: 'zoe', state: 'active' },
+      ]),
+      enqueueMessage({ watchId: 'leo', message: buildMessage('third') }),
+    );
+
+    expect(state.outbox.zoe.items).toEqual([]);
+  });
+
   it('marks a message failed at the third failure', () => {
     expect(
       reduceActions(FAILURE, FAILURE, FAILURE).outbox.mia.items[0].message
