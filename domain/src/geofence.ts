@@ -3,7 +3,7 @@ import type { Coordinate } from './types/common';
 import type { GeofenceSettings, InsideState } from './types/geofence';
 
 type Circle = Pick<GeofenceSettings, 'centerLat' | 'centerLng' | 'radiusM'>;
-type MeasuredPosition = Coordinate & { accuracyM: number };
+export type MeasuredPosition = Coordinate & { accuracyM: number };
 
 export function getGeofenceCenter(geofence: Circle): Coordinate {
   return { lat: geofence.centerLat, lng: geofence.centerLng };

@@ -7,6 +7,8 @@ import {
 } from '../services/errors';
 import { formatDuration } from './time';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const MESSAGES_BY_REASON: Record<FailureReason, string> = {
   rate_limited: 'That’s too many tries for now.',
   code_incorrect: 'That code isn’t right. Check it and try again.',
@@ -45,5 +47,6 @@ export function formatFailure(error: unknown): string {
   if (details.retryAfterS === undefined) {
     return message;
   }
-  return `${message} Try again in ${formatDuration(Math.ceil(details.retryAfterS / 60) * MINUTE_MS)}.`;
+  const delay = formatDuration(Math.ceil(details.retryAfterS / 60) * MINUTE_MS);
+  return `${message} Try again in ${delay.replaceAll(' ', NO_BREAK_SPACE)}.`;
 }

@@ -13,7 +13,7 @@ import type { LocationFix } from '@pipit/domain/types/fix';
 import type { Geofence } from '@pipit/domain/types/geofence';
 import type { Watch } from '@pipit/domain/types/watch';
 import { formatFixQuality } from './position';
-import { capitalizeText } from './text';
+import { capitalizeText, joinPhrases } from './text';
 import { formatAge, formatTimeWithDay } from './time';
 import { describePosition, isFixCoarse } from './watchStatus';
 
@@ -114,7 +114,7 @@ function describeOngoingSos({
     headline: position
       ? formatHeadline(position, geofences, isFixRecent && isOnWrist)
       : 'No position yet',
-    detail: capitalizeText(details.filter(Boolean).join(' · ')),
+    detail: joinPhrases(...details),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { DeliveryReport, SmsDelivery } from '@pipit/domain/types/alert';
 import type { Guardianship } from '@pipit/domain/types/family';
-import { formatList } from './text';
+import { formatList, joinPhrases } from './text';
 
 export interface SosDeliverySummary {
   /** "Received by you and Dad · SMS sent to 3" */
@@ -40,13 +40,13 @@ export function summarizeSosDelivery(
   const countSms = (status: SmsDelivery['status']): number =>
     Object.values(smsDeliveries).filter(delivery => delivery.status === status)
       .length;
-  const parts = [
+  const phrases = [
     receivers !== '' && `Received by ${receivers}`,
     countSms('sent') > 0 && `SMS sent to ${countSms('sent')}`,
     countSms('pending') > 0 && `${countSms('pending')} SMS sending`,
     countSms('failed') > 0 && `${countSms('failed')} SMS failed`,
   ];
-  const text = parts.filter(Boolean).join(' · ') || 'No phone has confirmed it';
+  const text = joinPhrases(...phrases) || 'No phone has confirmed it';
   if (countSms('failed') > 0) {
     return { text, outcome: 'failed' };
   }

@@ -13,3 +13,8 @@ export function getInitial(name: string): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "Offline · as of 3:42 PM". Omits the phrases that are null or false. */
+export function joinPhrases(...phrases: (string | null | false)[]): string {
+  return capitalizeText(phrases.filter(Boolean).join(' · '));
+}

@@ -2,6 +2,7 @@ import { getDistanceM } from '@pipit/domain/geo';
 import {
   findContainingGeofence,
   getGeofenceCenter,
+  type MeasuredPosition,
 } from '@pipit/domain/geofence';
 import {
   MAX_TRACK_ACCURACY_M,
@@ -13,12 +14,10 @@ import type { LocationFix } from '@pipit/domain/types/fix';
 import type { Geofence } from '@pipit/domain/types/geofence';
 import type { Watch } from '@pipit/domain/types/watch';
 import { formatDistance } from './numbers';
-import { capitalizeText } from './text';
+import { joinPhrases } from './text';
 import { formatAge, formatTimeWithDay } from './time';
 
 const FIX_GRACE_PERIOD_MS = 5 * MINUTE_MS;
-
-type MeasuredPosition = Pick<LocationFix, 'lat' | 'lng' | 'accuracyM'>;
 
 export interface WatchStatus {
   isOnline: boolean;
@@ -85,10 +84,6 @@ function isFixStale(
   return currentTime - fix.recordedAt > maxAgeMs;
 }
 
-function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return capitalizeText(parts.filter(Boolean).join(' · '));
-}
-
 function formatArrival(
   fix: LocationFix,
   geofences: readonly Geofence[],
@@ -109,6 +104,8 @@ export function describeWatchStatus(
 ): WatchStatus {
   const { nickname, latestFix, lastSeenAt, isOnWrist } = watch;
   const isOnline = isWatchOnline(watch, currentTime);
+  // While isReachable is false, an old lastSeenAt may only mean that the offline copy is old.
+  const isKnownOffline = isReachable ? !isOnline : !watch.online;
 
   if (!latestFix) {
     const lastSeen =
@@ -117,8 +114,14 @@ export function describeWatchStatus(
       isOnline,
       isPositionCurrent: false,
       headline: `No position for ${nickname} yet`,
-      detail: joinParts(isOnline ? 'online' : 'offline', lastSeen),
-      summary: joinParts(isOnline ? 'no position yet' : 'offline', lastSeen),
+      detail: joinPhrases(
+        isKnownOffline ? 'offline' : isOnline && 'online',
+        lastSeen,
+      ),
+      summary: joinPhrases(
+        isKnownOffline ? 'offline' : 'no position yet',
+        lastSeen,
+      ),
     };
   }
 
@@ -138,22 +141,22 @@ export function describeWatchStatus(
       headline: position
         ? `${nickname} is ${position}`
         : `${nickname} is ${isFixCoarse(latestFix) ? 'in this area' : 'here'}`,
-      detail: joinParts(
+      detail: joinPhrases(
         formatArrival(latestFix, geofences, currentTime),
         `updated ${age}`,
       ),
-      summary: joinParts(position ?? 'online', age),
+      summary: joinPhrases(position ?? 'online', age),
     };
   }
 
   const asOf = `as of ${formatTimeWithDay(latestFix.recordedAt, currentTime)}`;
-  const cause = isOnline ? !isOnWrist && 'taken off' : 'offline';
+  const cause = isKnownOffline ? 'offline' : !isOnWrist && 'taken off';
   const subject = isOnWrist ? nickname : `${nickname}’s watch`;
   return {
     isOnline,
     isPositionCurrent: false,
     headline: `${subject} was ${position ?? 'last seen here'}`,
-    detail: joinParts(cause, asOf),
-    summary: joinParts(cause || (position && `was ${position}`), asOf),
+    detail: joinPhrases(cause, asOf),
+    summary: joinPhrases(cause || (position && `was ${position}`), asOf),
   };
 }

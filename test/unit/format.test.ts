@@ -17,7 +17,7 @@ it.each([
   ],
   [
     { details: { reason: 'rate_limited', retryAfterS: 61 } },
-    'That’s too many tries for now. Try again in 2 min.',
+    'That’s too many tries for now. Try again in 2\u00A0min.',
   ],
   [
     new TypeError('undefined is not a function'),

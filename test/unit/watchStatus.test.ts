@@ -103,3 +103,20 @@ it('treats a stored online flag as outdated after 15 minutes', () => {
       .isOnline,
   ).toBe(false);
 });
+
+it.each([
+  [
+    'reports a watch offline 15 minutes after lastSeenAt',
+    true,
+    /^Offline · as of/,
+  ],
+  [
+    'does not report a watch offline while the phone receives no updates',
+    false,
+    /^As of/,
+  ],
+])('%s', (_, isReachable, expectedDetail) => {
+  const watch = { lastSeenAt: CURRENT_TIME - 15 * MINUTE_MS };
+
+  expect(describeStatus({ watch, isReachable }).detail).toMatch(expectedDetail);
+});
