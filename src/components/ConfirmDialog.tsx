@@ -1,47 +1,23 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { radii, spacing } from '../theme/tokens';
-import { Button } from './Button';
+import {
+  ConfirmationButtons,
+  ConfirmationContent,
+  type ConfirmationProps,
+} from './Confirmation';
+import { DividedScrollView } from './DividedScrollView';
 import { FadeInView } from './FadeInView';
-import { HeroIcon } from './HeroIcon';
-import type { IconGlyph } from './Icon';
-import { Introduction } from './Introduction';
 import { Overlay } from './Overlay';
 
-interface ConfirmDialogProps {
-  icon: IconGlyph;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  isPending?: boolean;
-  onConfirm: () => void;
-  onCancel: () => void;
-  /** Rendered between the message and the buttons. */
-  children?: ReactNode;
-}
-
 /** A dialog that is open while it is mounted. */
-export function ConfirmDialog({
-  icon,
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive = false,
-  isPending = false,
-  onConfirm,
-  onCancel,
-  children,
-}: ConfirmDialogProps): ReactNode {
+export function ConfirmDialog(props: ConfirmationProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const tone = isDestructive ? 'danger' : 'primary';
   return (
-    <Overlay onClose={onCancel}>
+    <Overlay onClose={props.onCancel}>
       <View
         style={[
           styles.container,
@@ -49,27 +25,15 @@ export function ConfirmDialog({
         ]}
       >
         <FadeInView style={styles.dialog}>
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
-            <Introduction
-              image={<HeroIcon icon={icon} tone={tone} size={76} />}
-              title={title}
-              message={message}
-            />
-            {children}
-          </ScrollView>
+          <DividedScrollView
+            hasFooter
+            bounces={false}
+            contentContainerStyle={styles.content}
+          >
+            <ConfirmationContent {...props} />
+          </DividedScrollView>
           <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={tone}
-              isPending={isPending}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel}
-              variant="plain"
-              isDisabled={isPending}
-              onPress={onCancel}
-            />
+            <ConfirmationButtons {...props} />
           </View>
         </FadeInView>
       </View>

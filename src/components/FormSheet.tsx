@@ -1,9 +1,9 @@
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
+import { DISCARD_CONFIRMATION } from './Confirmation';
 import { FieldError } from './fields/Field';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
@@ -86,12 +86,7 @@ export function FormSheet({
       )}
       {step === 'discard' && (
         <SheetConfirmation
-          icon={PencilOff}
-          title="Discard your changes?"
-          message="What you’ve entered here hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
+          {...DISCARD_CONFIRMATION}
           onConfirm={onClose}
           onCancel={() => setStep('form')}
         />

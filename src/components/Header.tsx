@@ -6,8 +6,6 @@ import { sizes, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export const HEADER_HEIGHT = 58;
-
 /** The row that every header is laid out in. Touches between its children pass through. */
 export function HeaderRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;
@@ -70,7 +68,7 @@ export function LargeHeader({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { createThemedStyles } from '../contexts/ThemeContext';
+import { getRaisedStyle } from '../theme/raisedStyle';
 import type { ColorName } from '../theme/themes';
 import { radii, sizes } from '../theme/tokens';
 import { Gradient } from './Gradient';
@@ -61,22 +62,20 @@ export function IconButton({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(theme => ({
   button: {
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
   disabled: { opacity: 0.35 },
-  raised: {
-    backgroundColor: colors.raised,
-    borderWidth: 1,
-    borderColor: colors.raisedBorder,
-    boxShadow: shadows.floating,
+  raised: getRaisedStyle(theme),
+  primary: {
+    backgroundColor: theme.colors.primaryFill,
+    boxShadow: theme.shadows.primary,
   },
-  primary: { backgroundColor: colors.primaryFill, boxShadow: shadows.primary },
-  tinted: { backgroundColor: colors.primaryTint },
+  tinted: { backgroundColor: theme.colors.primaryTint },
   plain: {},
-  dangerTinted: { backgroundColor: colors.dangerTint },
-  onFill: { backgroundColor: colors.onFillTint },
+  dangerTinted: { backgroundColor: theme.colors.dangerTint },
+  onFill: { backgroundColor: theme.colors.onFillTint },
 }));

@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { spacing } from '../theme/tokens';
+import { DividedScrollView } from './DividedScrollView';
 import { Gradient } from './Gradient';
 
 interface ScreenProps {
@@ -36,15 +32,15 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <DividedScrollView
+            hasFooter={Boolean(footer)}
             contentContainerStyle={[
               styles.content,
               !footer && { paddingBottom },
             ]}
           >
             {children}
-          </ScrollView>
+          </DividedScrollView>
         ) : (
           children
         )}

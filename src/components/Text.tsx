@@ -6,9 +6,7 @@ import {
 } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import type { ColorName } from '../theme/themes';
-import { typography, type TextVariant } from '../theme/tokens';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

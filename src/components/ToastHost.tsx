@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { useHostedToast } from '../contexts/ToastContext';
+import { getRaisedStyle } from '../theme/raisedStyle';
 import { radii, spacing } from '../theme/tokens';
 import { FadeInView } from './FadeInView';
 import { IconTile } from './IconTile';
@@ -33,7 +34,7 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(theme => ({
   container: {
     position: 'absolute',
     left: spacing.md,
@@ -43,10 +44,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toast: {
     padding: spacing.sm,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.raisedBorder,
-    backgroundColor: colors.raised,
-    boxShadow: shadows.floating,
+    ...getRaisedStyle(theme),
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

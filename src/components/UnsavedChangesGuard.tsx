@@ -3,8 +3,8 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState, type ReactNode } from 'react';
+import { DISCARD_CONFIRMATION } from './Confirmation';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /**
@@ -26,12 +26,7 @@ export function UnsavedChangesGuard({
   return (
     blockedAction && (
       <ConfirmDialog
-        icon={PencilOff}
-        title="Discard your changes?"
-        message="What you’ve entered here hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
+        {...DISCARD_CONFIRMATION}
         onConfirm={() => navigation.dispatch(blockedAction)}
         onCancel={() => setBlockedAction(null)}
       />

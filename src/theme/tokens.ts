@@ -22,10 +22,12 @@ export const sizes = {
   touchTarget: 44,
   field: 52,
   button: 54,
+  header: 58,
   iconTile: 40,
 } as const;
 
 export const ANIMATION_DURATION_MS = 200;
+export const MAX_FONT_SCALE = 2;
 
 export const typography = {
   display: {

@@ -35,7 +35,11 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading}
-        <Text variant="label" color={isSelected ? 'surface' : 'text'}>
+        <Text
+          variant="label"
+          color={isSelected ? 'surface' : 'text'}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -58,5 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
 }));

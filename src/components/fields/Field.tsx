@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { Icon } from '../Icon';
@@ -43,6 +43,13 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    // iOS ignores aria-live.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <View style={styles.errorIcon}>

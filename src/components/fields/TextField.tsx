@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
-import { sizes, typography } from '../../theme/tokens';
+import { MAX_FONT_SCALE, sizes, typography } from '../../theme/tokens';
 import { Icon, type IconGlyph } from '../Icon';
 import { Field, useFieldBoxStyles } from './Field';
 
@@ -49,6 +49,7 @@ export function TextField({
           aria-label={label}
           autoCorrect={false}
           keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.focus}
           style={styles.input}

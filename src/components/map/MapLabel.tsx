@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAdapters } from '../../contexts/DependenciesContext';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { getRaisedStyle } from '../../theme/raisedStyle';
 import type { Tone } from '../../theme/themes';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon, type IconGlyph } from '../Icon';
@@ -52,7 +53,7 @@ export function MapLabel({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(theme => ({
   box: {
     ...MARKER_SIZE,
     padding: spacing.sm,
@@ -64,10 +65,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.raisedBorder,
-    backgroundColor: colors.raised,
-    boxShadow: shadows.floating,
+    ...getRaisedStyle(theme),
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,

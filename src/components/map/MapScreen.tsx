@@ -1,16 +1,11 @@
-import { useMemo, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type DimensionValue,
-} from 'react-native';
+import { type ReactNode } from 'react';
+import { KeyboardAvoidingView, View, type DimensionValue } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useMapPadding } from '../../hooks/map/useMapPadding';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import type { MapPadding } from '../../platform/map';
 import { radii, spacing } from '../../theme/tokens';
-import { HEADER_HEIGHT } from '../Header';
+import { DividedScrollView } from '../DividedScrollView';
 import { MapView, type AccessibleMapProps } from './MapView';
 import { StatusBarFade } from './StatusBarFade';
 
@@ -24,20 +19,6 @@ interface MapScreenProps extends Omit<
   floatingAction?: ReactNode;
   /** A MapPanel. */
   panel: ReactNode;
-}
-
-/** Returns the edges of MapScreen's map that its header and panel cover. */
-export function useMapPadding(): MapPadding {
-  const topInset = useSafeAreaInsets().top;
-  return useMemo(
-    () => ({
-      top: topInset + HEADER_HEIGHT,
-      right: spacing.screen,
-      bottom: radii.sheet + spacing.sm,
-      left: spacing.screen,
-    }),
-    [topInset],
-  );
 }
 
 /** A full-screen map with a panel under it. Children are the map's overlays. */
@@ -79,16 +60,16 @@ export function MapPanel({
   const paddingBottom = useBottomPadding();
   return (
     <View style={[styles.panel, { maxHeight }]}>
-      <ScrollView
+      <DividedScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
+        hasFooter={Boolean(footer)}
         contentContainerStyle={[
           styles.panelContent,
           !footer && { paddingBottom },
         ]}
       >
         {children}
-      </ScrollView>
+      </DividedScrollView>
       {footer ? (
         <View style={[styles.panelFooter, { paddingBottom }]}>{footer}</View>
       ) : null}
@@ -106,6 +87,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     bottom: radii.sheet + spacing.lg,
   },
   panel: {
+    // Keeps the footer on screen when large text enlarges the views above.
+    flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -1,4 +1,4 @@
-import type { Coordinate } from '@pipit/domain/types/common';
+import type { MeasuredPosition } from '@pipit/domain/geofence';
 import type { ReactNode } from 'react';
 import { useAdapters } from '../../contexts/DependenciesContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -14,7 +14,7 @@ const CIRCLE_COLORS = {
 
 interface PositionOverlayProps {
   watchId: string;
-  position: Coordinate & { accuracyM: number };
+  position: MeasuredPosition;
   variant?: keyof typeof CIRCLE_COLORS;
 }
 

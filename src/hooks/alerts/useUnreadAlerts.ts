@@ -1,15 +1,11 @@
 import type { WatchAlert } from '@pipit/domain/alertFeed';
 import type { EpochMs } from '@pipit/domain/types/common';
-import {
-  useIsFocused,
-  useNavigationState,
-  useRoute,
-} from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { markAlertsRead } from '../../services/alertService';
 import { requestWithRetry } from '../../services/retry';
 import { useIsConnected } from '../useConnection';
-import { useIsAppActive } from '../useIsAppActive';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { useSession } from '../useSession';
 import { useAppSelector } from '../useStore';
 import { useStoredAlerts } from './useStoredAlerts';
@@ -45,16 +41,14 @@ export function useMarkAlertsRead(
   isDisplayed: (alert: WatchAlert) => boolean,
 ): void {
   const session = useSession();
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isScreenVisible = useIsScreenVisible();
   const isConnected = useIsConnected();
   const unreadAlerts = useUnreadAlerts();
   const newestCreatedAt = Math.max(
     ...unreadAlerts.map(({ createdAt }) => createdAt),
   );
   const shouldMark =
-    isFocused &&
-    isAppActive &&
+    isScreenVisible &&
     isConnected &&
     unreadAlerts.length > 0 &&
     unreadAlerts.every(isDisplayed);

@@ -19,7 +19,7 @@ export function NoPositionNotice({
 }: NoPositionNoticeProps): ReactNode {
   const isCompact = useIsCompactWindow();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
       <HeroIcon icon={MapPinOff} tone={tone} />
       <Text
         variant={isCompact ? 'secondary' : 'body'}
@@ -33,6 +33,7 @@ export function NoPositionNotice({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.xxl,

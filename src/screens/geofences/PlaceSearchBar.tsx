@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { Place } from '../../platform/adapters';
+import { getRaisedStyle } from '../../theme/raisedStyle';
 import { radii, spacing } from '../../theme/tokens';
 import { PlaceResults } from './PlaceResults';
 
@@ -102,7 +103,7 @@ function PlaceSearchOverlay({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(theme => ({
   fill: { flex: 1 },
   button: {
     flex: 1,
@@ -111,10 +112,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.raisedBorder,
-    backgroundColor: colors.raised,
-    boxShadow: shadows.floating,
+    ...getRaisedStyle(theme),
   },
   overlay: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   results: {

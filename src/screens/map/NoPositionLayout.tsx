@@ -1,8 +1,11 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, Illustration } from '../../components/EmptyState';
 import { BackButton, HeaderRow } from '../../components/Header';
+import { HeroIcon } from '../../components/HeroIcon';
 import { Screen } from '../../components/Screen';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { spacing } from '../../theme/tokens';
 
 interface NoPositionLayoutProps {
@@ -14,6 +17,7 @@ export function NoPositionLayout({
   refreshButton,
   panel,
 }: NoPositionLayoutProps): ReactNode {
+  const isCompact = useIsCompactWindow();
   return (
     <Screen
       isScrollable={false}
@@ -24,9 +28,15 @@ export function NoPositionLayout({
         </HeaderRow>
       }
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
         <EmptyState
-          image={<Illustration name="track" />}
+          image={
+            isCompact ? (
+              <HeroIcon icon={MapPinOff} tone="info" />
+            ) : (
+              <Illustration name="track" />
+            )
+          }
           title="Looking for the watch"
           message="It finds itself fastest outdoors."
         />
@@ -37,6 +47,7 @@ export function NoPositionLayout({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   refresh: { flex: 1, alignItems: 'flex-end' },
   content: { flexGrow: 1, paddingHorizontal: spacing.screen },
 });

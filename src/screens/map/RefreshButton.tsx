@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { getRaisedStyle } from '../../theme/raisedStyle';
 import { radii, spacing } from '../../theme/tokens';
 
 interface RefreshButtonProps {
@@ -37,13 +38,10 @@ export function RefreshButton({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(theme => ({
   button: {
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.raisedBorder,
-    backgroundColor: colors.raised,
-    boxShadow: shadows.floating,
+    ...getRaisedStyle(theme),
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -127,6 +127,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: 2,
     borderRadius: radii.control,
     alignItems: 'center',

@@ -1,10 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { FieldError } from '../../components/fields/Field';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useComposer } from '../../hooks/messages/useComposer';
 import { useRecordButton } from '../../hooks/messages/useRecordButton';
@@ -39,16 +37,7 @@ export function Composer({ watchId, recording }: ComposerProps): ReactNode {
     }
     return (
       <View style={styles.error}>
-        <Icon glyph={CircleAlert} size={18} color="danger" />
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          color="danger"
-          style={styles.errorText}
-        >
-          {`Too long. ${composer.errorMessage}`}
-        </Text>
+        <FieldError message={`Too long. ${composer.errorMessage}`} />
       </View>
     );
   }
@@ -99,9 +88,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   error: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.screen,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
   },
-  errorText: { flex: 1 },
 }));

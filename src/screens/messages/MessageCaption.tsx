@@ -71,14 +71,9 @@ function FailureCaption({
     messageId,
   );
   return (
-    <View style={[styles.caption, styles.failure]}>
+    <View aria-live="polite" style={[styles.caption, styles.failure]}>
       <Icon glyph={CircleAlert} size={15} color="danger" />
-      <Text
-        variant="badge"
-        color="danger"
-        aria-live="polite"
-        style={styles.failureText}
-      >
+      <Text variant="badge" color="danger" style={styles.failureText}>
         Failed
       </Text>
       {isInOutbox && (

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import type { ComposerState } from '../../hooks/messages/useComposer';
-import { sizes, spacing, typography } from '../../theme/tokens';
+import { MAX_FONT_SCALE, sizes, spacing, typography } from '../../theme/tokens';
 
 const MAX_INPUT_HEIGHT = 130;
 /** A longer nickname would wrap the placeholder on a small phone. */
@@ -33,6 +33,7 @@ export function MessageInput({
         }
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         selectionColor={colors.focus}
         multiline
         value={composer.text}

@@ -10,7 +10,7 @@ import { isWatchOnline } from '../../format/watchStatus';
 import { useCallWatch } from '../../hooks/useCallWatch';
 import { useIsConnected } from '../../hooks/useConnection';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useWatch } from '../../hooks/useWatch';
 import { sizes } from '../../theme/tokens';
 
@@ -18,7 +18,7 @@ export function MessagesHeader({ watchId }: { watchId: string }): ReactNode {
   const watch = useWatch(watchId);
   const currentTime = useCurrentTime();
   const callWatch = useCallWatch(watchId);
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowWindow();
   const isOnline = useIsConnected() && isWatchOnline(watch, currentTime);
   const lastSeen =
     watch.lastSeenAt === null

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
@@ -11,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useAdapters } from '../../contexts/DependenciesContext';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import type { QrScan } from '../../hooks/pairing/useQrScan';
-import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { radii, spacing } from '../../theme/tokens';
 import { PairingHeader } from './PairingHeader';
 
@@ -22,8 +21,7 @@ export function ScanStep({ scan }: { scan: QrScan }): ReactNode {
   const { QrScanner } = useAdapters();
   const { colors } = useTheme();
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isScreenVisible = useIsScreenVisible();
   return (
     <Screen
       header={<PairingHeader stepNumber={1} />}
@@ -48,7 +46,7 @@ export function ScanStep({ scan }: { scan: QrScan }): ReactNode {
         <View style={StyleSheet.absoluteFill}>
           {scan.cameraState === 'ready' && (
             <QrScanner
-              isActive={isFocused && isAppActive}
+              isActive={isScreenVisible}
               onScan={scan.handleScan}
               onError={scan.handleCameraError}
             />

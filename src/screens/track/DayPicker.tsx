@@ -12,6 +12,7 @@ import { useAdapters } from '../../contexts/DependenciesContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { formatTrackDay } from '../../format/track';
 import type { DaySelection } from '../../hooks/track/useDaySelection';
+import { getRaisedStyle } from '../../theme/raisedStyle';
 import { radii } from '../../theme/tokens';
 
 export function DayPicker({
@@ -68,14 +69,11 @@ export function DayPicker({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(theme => ({
   bar: {
     flex: 1,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.raisedBorder,
-    backgroundColor: colors.raised,
-    boxShadow: shadows.floating,
+    ...getRaisedStyle(theme),
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -7,7 +7,7 @@ import {
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { Slider } from '../../components/fields/Slider';
 import { IconButton } from '../../components/IconButton';
@@ -15,10 +15,12 @@ import { Text } from '../../components/Text';
 import { formatTime } from '../../format/time';
 import { formatTrackSummary } from '../../format/track';
 import type { Playback } from '../../hooks/track/usePlayback';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useObservedValue } from '../../hooks/useObservableValue';
-import { sizes, spacing } from '../../theme/tokens';
+import { MAX_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 
+/** The width of the segment "×16" at a font scale of 1. */
+const SPEED_LABEL_WIDTH = 32;
 const SPEED_OPTIONS = PLAYBACK_SPEEDS.map(value => ({
   value,
   label: `×${value}`,
@@ -35,7 +37,12 @@ export function PlaybackControls({
   playback,
 }: PlaybackControlsProps): ReactNode {
   const { points } = track;
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowWindow();
+  const segmentWidth = Math.max(
+    sizes.touchTarget,
+    SPEED_LABEL_WIDTH *
+      Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE),
+  );
   return (
     <View style={styles.controls}>
       <View style={[styles.row, isNarrow && styles.narrowRow]}>
@@ -48,7 +55,8 @@ export function PlaybackControls({
           onPress={playback.togglePlayback}
         />
         <PlaybackClock track={track} playback={playback} />
-        <View style={styles.speeds}>
+        {/* SegmentedControl fills its parent, which therefore needs a definite width. */}
+        <View style={{ width: SPEED_OPTIONS.length * segmentWidth }}>
           <SegmentedControl
             label="Playback speed"
             options={SPEED_OPTIONS}
@@ -82,7 +90,7 @@ function useClockText({ track, playback }: PlaybackControlsProps): string {
 }
 
 function PlaybackClock(props: PlaybackControlsProps): ReactNode {
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowWindow();
   const clockText = useClockText(props);
   return (
     <Text
@@ -120,7 +128,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   narrowRow: { gap: spacing.sm },
   fill: { flex: 1 },
-  speeds: { minWidth: SPEED_OPTIONS.length * sizes.touchTarget },
   scale: {
     marginTop: -spacing.xs,
     flexDirection: 'row',

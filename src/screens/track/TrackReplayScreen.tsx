@@ -6,6 +6,7 @@ import { BackButton, HeaderRow } from '../../components/Header';
 import { MapPanel, MapScreen } from '../../components/map/MapScreen';
 import { formatFullDay } from '../../format/time';
 import { formatTrackSummary } from '../../format/track';
+import { useTrackLayout } from '../../hooks/track/useTrackLayout';
 import { useTrackReplay } from '../../hooks/track/useTrackReplay';
 import { useNickname } from '../../hooks/useWatch';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,7 +15,6 @@ import { PlaybackMarker } from './PlaybackMarker';
 import { StopPins } from './StopPins';
 import { TrackLine } from './TrackLine';
 import { TrackPanel } from './TrackPanel';
-import { useTrackLayout } from './useTrackLayout';
 
 const MAX_STATE_PANEL_HEIGHT = '72%';
 

@@ -9,9 +9,9 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
-import { useMapPadding } from '../../components/map/MapScreen';
-import { useWatch } from '../../hooks/useWatch';
 import { radii } from '../../theme/tokens';
+import { useMapPadding } from '../map/useMapPadding';
+import { useWatch } from '../useWatch';
 
 const MIN_PANEL_HEIGHT = 256;
 const PANEL_HEIGHT_FRACTION = 0.41;
