@@ -3,27 +3,27 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { WatchAvatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { EditButton } from '../../components/EditButton';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsPrimaryGuardian, useWatch } from '../../hooks/useWatch';
-
-/** In a narrower window, the Edit label would wrap the phone number. */
-const MIN_WIDTH_FOR_EDIT_LABEL = 350;
+import { useWatchStatus } from '../../hooks/useWatchStatus';
 
 export function WatchProfileCard({ watchId }: { watchId: string }): ReactNode {
-  const { nickname, simE164, online } = useWatch(watchId);
+  const { nickname, simE164 } = useWatch(watchId);
+  const { isOnline } = useWatchStatus(watchId);
   return (
     <Card style={styles.card}>
-      <WatchAvatar watchId={watchId} size={58} isOnline={online} />
+      <WatchAvatar watchId={watchId} size={58} isOnline={isOnline} />
       <View style={styles.text}>
         <Text
           variant="title"
           numberOfLines={1}
-          aria-label={`${nickname}, ${online ? 'online' : 'offline'}`}
+          aria-label={`${nickname}, ${isOnline ? 'online' : 'offline'}`}
         >
           {nickname}
         </Text>
@@ -38,7 +38,7 @@ export function WatchProfileCard({ watchId }: { watchId: string }): ReactNode {
 
 function ProfileButton({ watchId }: { watchId: string }): ReactNode {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const isPrimary = useIsPrimaryGuardian(watchId);
   const openProfile = (): void =>
     navigation.navigate('WatchProfile', { watchId });
@@ -52,7 +52,8 @@ function ProfileButton({ watchId }: { watchId: string }): ReactNode {
       />
     );
   }
-  return width / fontScale < MIN_WIDTH_FOR_EDIT_LABEL ? (
+  // In a narrow window, the Edit label would wrap the phone number.
+  return isNarrow ? (
     <IconButton
       icon={Pencil}
       label="Edit profile"
