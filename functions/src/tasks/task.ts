@@ -1,8 +1,8 @@
 import { deleteAccountData } from '../deletion/deleteAccountData';
 import { deleteGuardianContent } from '../deletion/deleteGuardianContent';
+import { deleteWatchData } from '../deletion/deleteWatchData';
 import { deleteWatchReferences } from '../deletion/deleteWatchReferences';
 import type { Dependencies } from '../runtime/dependencies';
-import { getWatchRef } from '../runtime/references';
 
 /** Work that must follow a transaction but cannot be part of it. A task can run more than once. */
 export type Task =
@@ -25,7 +25,7 @@ export function executeTask(
         text: task.text,
       });
     case 'delete_watch':
-      return firestore.recursiveDelete(getWatchRef(firestore, task.watchId));
+      return deleteWatchData(firestore, task.watchId);
     case 'delete_watch_references':
       return deleteWatchReferences(firestore, task.watchId, task.userId);
     case 'delete_guardian_content':
