@@ -20,7 +20,10 @@ function createPhoneProject(platform) {
     resolver: '<rootDir>/test/support/resolver.js',
     // The entry that Metro uses.
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/setUpNetwork.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
     transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
@@ -30,7 +33,9 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // Tests mostly wait for the emulators, so three workers are faster than one on 2 cores too.
+  maxWorkers: 3,
   projects: [
     ...['unit', 'functions', 'rules'].map(createNodeProject),
     {

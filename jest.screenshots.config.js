@@ -1,9 +1,9 @@
-const { projects } = require('./jest.config');
+const { projects, ...runOptions } = require('./jest.config');
 
 module.exports = {
+  ...runOptions,
   ...projects.find(({ displayName }) => displayName === 'acceptance'),
   displayName: 'screenshots',
   testMatch: ['<rootDir>/test/screenshots/**/*.screenshots.ts'],
-  testTimeout: 120_000,
   globals: { DEVICE_SCALE_FACTOR: 2 },
 };

@@ -1,6 +1,7 @@
 import { emulators } from '../firebase.dev.json';
 import { connectAdmin } from './backend/connectAdmin';
 import { startEmulators } from './backend/startEmulators';
+import { startHeartbeat } from './backend/startHeartbeat';
 import { startScheduler } from './backend/startScheduler';
 import { warmFunctions } from './backend/warmFunctions';
 import {
@@ -99,6 +100,7 @@ async function startDev(): Promise<void> {
     watches[seededWatch.name] = startWatch(seededWatch);
   }
   registerServer(startScheduler(dependencies));
+  registerServer(startHeartbeat(environment));
   printAddresses();
 }
 

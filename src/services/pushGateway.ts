@@ -11,7 +11,7 @@ import { measureClockOffsetMs } from './clockService';
 import { subscribeToPushMessages } from './pushService';
 import { requestWithRetry, subscribeWithRetry } from './retry';
 
-const TOKEN_STORAGE_KEY = 'pipit.pushToken';
+const TOKEN_STORAGE_KEY = 'pipit/pushToken';
 
 type MessageListener = (message: WithId<PushMessage>) => void;
 

@@ -66,7 +66,7 @@ async function scrollToRow(page: Page, lastIndex: number) {
     await page.mouse.wheel(0, 600);
     samples.push(await listMountedRowIndexes(page));
     return samples.flat().some(index => index >= lastIndex);
-  }, 40_000);
+  });
   return samples;
 }
 

@@ -19,8 +19,6 @@ import { waitUntil } from '../support/fixtures/waitUntil';
 import { startWatch } from '../support/fixtures/watchApi';
 import { provisionWatch } from '../support/fixtures/watches';
 
-const JOURNEY_TIMEOUT_MS = 180_000;
-
 async function signUp(email: string, displayName: string) {
   const page = await openApp();
   const messageCount = (await listCaughtMessages(email)).length;
@@ -40,54 +38,45 @@ async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   }
 }
 
-it(
-  'two new guardians go from sign-up through a school day to unpairing',
-  async () => {
-    const device = await provisionWatch();
-    const watch = startWatch(device, { position: TOWN.home });
-    const dadEmail = generateEmail();
+it('two new guardians go from sign-up through a school day to unpairing', async () => {
+  const device = await provisionWatch();
+  const watch = startWatch(device, { position: TOWN.home });
+  const dadEmail = generateEmail();
 
-    const momPage = await signUp(generateEmail(), 'Sam');
-    await openPairing(momPage);
-    await scanQrCode(momPage, device.pairingUri);
-    await fillChildDetails(momPage);
-    await pressButtons(momPage, 'Save', 'Settings', 'Invite, 1 of 5');
-    await getTextbox(momPage, 'Their email address').fill(dadEmail);
-    await momPage.getByRole('radio', { name: 'Dad' }).click();
-    await getButton(momPage, 'Send invitation').click();
-    await expectVisible(getButton(momPage, 'Unpair watch'));
-    const dadPage = await signUp(dadEmail, 'Alex');
-    await pressButtons(dadPage, 'Accept', /^Mia,/);
+  const momPage = await signUp(generateEmail(), 'Sam');
+  await openPairing(momPage);
+  await scanQrCode(momPage, device.pairingUri);
+  await fillChildDetails(momPage);
+  await pressButtons(momPage, 'Save', 'Settings', 'Invite, 1 of 5');
+  await getTextbox(momPage, 'Their email address').fill(dadEmail);
+  await momPage.getByRole('radio', { name: 'Dad' }).click();
+  await getButton(momPage, 'Send invitation').click();
+  await expectVisible(getButton(momPage, 'Unpair watch'));
+  const dadPage = await signUp(dadEmail, 'Alex');
+  await pressButtons(dadPage, 'Accept', /^Mia,/);
 
-    await pressButtons(momPage, 'Back', 'Fences', 'Add a fence');
-    await getTextbox(momPage, 'Name').fill('Home');
-    await getButton(momPage, 'Save').click();
-    await expectVisible(dadPage.getByText('Mia is at Home'));
-    await getButton(dadPage, 'Refresh location').click();
-    await expectVisible(momPage.getByText('Mia is here'));
+  await pressButtons(momPage, 'Back', 'Fences', 'Add a fence');
+  await getTextbox(momPage, 'Name').fill('Home');
+  await getButton(momPage, 'Save').click();
+  await expectVisible(dadPage.getByText('Mia is at Home'));
+  await getButton(dadPage, 'Refresh location').click();
+  await expectVisible(momPage.getByText('Mia is here'));
 
-    await getButton(dadPage, 'Message').click();
-    await sendText(dadPage, 'Have a good day!');
-    await expectVisible(getMessageRow(dadPage, /Have a good day!.*Delivered/));
-    // The server keeps one fix per second.
-    const refreshTime = Date.now();
-    await waitUntil(() => Date.now() > refreshTime + 1000);
-    watch.setPosition(TOWN.library);
-    await waitForNotification(momPage, /Mia left Home/);
+  await getButton(dadPage, 'Message').click();
+  await sendText(dadPage, 'Have a good day!');
+  await expectVisible(getMessageRow(dadPage, /Have a good day!.*Delivered/));
+  // The server keeps one fix per second.
+  const refreshTime = Date.now();
+  await waitUntil(() => Date.now() > refreshTime + 1000);
+  watch.setPosition(TOWN.library);
+  await waitForNotification(momPage, /Mia left Home/);
 
-    watch.pressSosKey();
-    await pressButtons(dadPage, 'Acknowledge');
-    await expectVisible(momPage.getByText('Acknowledged by Dad'));
+  watch.pressSosKey();
+  await pressButtons(dadPage, 'Acknowledge');
+  await expectVisible(momPage.getByText('Acknowledged by Dad'));
 
-    await pressButtons(momPage, 'Close', 'Back', 'Track', 'Play', 'Back');
-    await pressButtons(
-      momPage,
-      'Settings',
-      'Unpair watch',
-      'Unpair and delete',
-    );
-    await expectVisible(momPage.getByRole('heading', { name: 'No watch yet' }));
-    await expectVisible(dadPage.getByRole('heading', { name: 'No watch yet' }));
-  },
-  JOURNEY_TIMEOUT_MS,
-);
+  await pressButtons(momPage, 'Close', 'Back', 'Track', 'Play', 'Back');
+  await pressButtons(momPage, 'Settings', 'Unpair watch', 'Unpair and delete');
+  await expectVisible(momPage.getByRole('heading', { name: 'No watch yet' }));
+  await expectVisible(dadPage.getByRole('heading', { name: 'No watch yet' }));
+});

@@ -146,7 +146,7 @@ describe('a thread of 5,000 messages', () => {
     await waitUntil(async () => {
       await page.mouse.wheel(0, -400);
       return (await getMessageRow(page, 'Note 4900').count()) > 0;
-    }, 30_000);
+    });
 
     const { readCount, mountedRowCount } = await measureThread(page);
     expect(readCount).toBeLessThanOrEqual(155);

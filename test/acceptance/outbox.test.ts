@@ -1,15 +1,17 @@
 import { expectVisible } from '../support/browser/assertions';
 import { getButton } from '../support/browser/controls';
 import {
-  COMMIT_URL_PATTERN,
-  failCommits,
   getMessageRow,
   holdRecordButton,
   openThread,
   sendText,
-  stallSnapshots,
-  waitForOfflineCopy,
 } from '../support/browser/messages';
+import {
+  COMMIT_URL_PATTERN,
+  failCommits,
+  stallSnapshots,
+} from '../support/browser/networkFaults';
+import { waitForOfflineCopy } from '../support/browser/offlineCopy';
 import { openApp, restartApp } from '../support/browser/openApp';
 import { allowConsoleMessage } from '../support/browser/pageProblems';
 import { setAirplaneMode } from '../support/browser/phone';
@@ -111,7 +113,7 @@ it('keeps a message as "Sending" on a network that does not reach the server', a
   await page.route(/documents:batchGet/, abortRequest);
 
   await sendText(page, 'Dinner at six');
-  await waitUntil(() => abortRequest.mock.calls.length > 3, 20_000);
+  await waitUntil(() => abortRequest.mock.calls.length > 3);
 
   await expectVisible(
     getMessageRow(page, 'Dinner at six').getByText('Sending'),

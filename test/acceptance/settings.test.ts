@@ -32,7 +32,7 @@ it('an SOS test reaches the guardian and the contact without raising an alert', 
 
   await getButton(page, 'Send a test').click();
 
-  await expectVisible(page.getByText('Sent to everyone'), 20_000);
+  await expectVisible(page.getByText('Sent to everyone'));
   expect((await waitForCaughtMessage(contactPhoneE164)).text).toMatch(
     /^Pipit TEST/,
   );

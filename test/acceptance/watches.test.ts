@@ -1,14 +1,19 @@
 import { COMMAND_TIMEOUT_MS, MINUTE_MS } from '@pipit/domain/limits';
 import { TOWN } from '../../dev/town/coordinates';
-import { expectVisible } from '../support/browser/assertions';
+import { expectHidden, expectVisible } from '../support/browser/assertions';
 import {
   fillChildDetails,
   getButton,
   getTextbox,
   openPairing,
 } from '../support/browser/controls';
+import { waitForOfflineCopy } from '../support/browser/offlineCopy';
 import { openApp, restartApp } from '../support/browser/openApp';
-import { scanQrCode, setAirplaneMode } from '../support/browser/phone';
+import {
+  scanQrCode,
+  setAirplaneMode,
+  updatePhoneSettings,
+} from '../support/browser/phone';
 import { processDeadlinesAfter } from '../support/fixtures/deadlines';
 import { createUser } from '../support/fixtures/users';
 import { waitUntil } from '../support/fixtures/waitUntil';
@@ -32,7 +37,7 @@ it('1. Pairing: a scanned online watch appears in Watch list with its battery', 
   await scanQrCode(page, device.pairingUri);
   await fillChildDetails(page);
   await getButton(page, 'Save').click();
-  await expectVisible(getButton(page, 'Refresh location'), 30_000);
+  await expectVisible(getButton(page, 'Refresh location'));
   await getButton(page, 'Back').click();
 
   await expectVisible(getButton(page, /^Mia, Online .*Battery 83%$/));
@@ -65,7 +70,7 @@ it('3. Refresh location: an online watch answers with a new marker and time', as
   await getButton(page, 'Refresh location').click();
   startWatch(watch, { position: TOWN.park });
 
-  await expectVisible(page.getByText('Location updated'), 30_000);
+  await expectVisible(page.getByText('Location updated'));
   await expectVisible(page.getByRole('img', { name: /^Map\. Mia is at Park/ }));
   await expectVisible(page.getByText('Updated just now'));
 });
@@ -111,19 +116,29 @@ it('Listen makes the watch call the verified number', async () => {
   await getButton(page, 'Listen').click();
   await getButton(page, 'Call my phone').click();
 
-  await expectVisible(page.getByText('Mia’s watch is calling you'), 30_000);
+  await expectVisible(page.getByText('Mia’s watch is calling you'));
   expect(simulatedWatch.getState().calls).toMatchObject([
     { kind: 'listen', phonesE164: [user.phoneE164] },
   ]);
+});
+
+it('the notification banner goes away once the permission is granted in Settings', async () => {
+  const page = await openApp({
+    user: await createUser(),
+    permissions: { notifications: 'denied' },
+  });
+  await getButton(page, 'Turn on').click();
+
+  await updatePhoneSettings(page, { notifications: 'granted' });
+
+  await expectHidden(page.getByText('Notifications are off'));
 });
 
 it('the session and the watch list survive a restart in airplane mode', async () => {
   const user = await createUser();
   await createBoundWatch(user);
   const page = await openApp({ user });
-  await page.waitForFunction(() =>
-    localStorage.getItem('persist:pipit')?.includes('latestFix'),
-  );
+  await waitForOfflineCopy(page, 'latestFix');
   await setAirplaneMode(page, true);
 
   await restartApp(page);

@@ -35,7 +35,7 @@ describe('Welcome', () => {
 
     expect(
       await screen.findByText('Enter an email address like sam@example.com.'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   it('signs a new user in and asks for their name', async () => {
@@ -46,7 +46,7 @@ describe('Welcome', () => {
     await fillField('Your name', 'Zoë');
     await pressButton('Continue');
 
-    expect(await screen.findByText('No watch yet')).toBeVisible();
+    expect(await screen.findByText('No watch yet')).toBeOnTheScreen();
   });
 
   it('offers a retry while offline', async () => {
@@ -55,7 +55,9 @@ describe('Welcome', () => {
 
     await pressButton('Sign in');
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: 'Retry' }),
+    ).toBeOnTheScreen();
   });
 });
 

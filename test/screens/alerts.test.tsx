@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@pipit/domain/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createScriptedPushGateway } from '../../dev/scriptedPushGateway';
 import { TOWN } from '../../dev/town/coordinates';
@@ -153,6 +153,26 @@ describe('an open SOS', () => {
     expect(
       await screen.findByText('Mia sent an SOS 2 times'),
     ).toBeOnTheScreen();
+  });
+
+  it('stays on screen when the notification of an earlier SOS is opened', async () => {
+    const alertId = await addAlert(watch, {
+      type: 'sos',
+      occurredAt: Date.now() - HOUR_MS,
+      acknowledgedBy: 'dad',
+      acknowledgedByLabel: 'Dad',
+    });
+    const { adapters } = await presentSos();
+
+    await act(async () =>
+      adapters.pushGateway.emitOpen({
+        kind: 'sos_acknowledged',
+        watchId: watch.watchId,
+        alertId,
+      }),
+    );
+
+    expect(screen.getByText('Mia needs help')).toBeOnTheScreen();
   });
 
   it('shares the live position', async () => {

@@ -36,7 +36,7 @@ describe('the offline copy', () => {
 
     await renderApp({ user, isConnected: false });
 
-    expect(await screen.findByText(/^Was at School · as of/)).toBeVisible();
+    expect(await screen.findByText(/^Was at School · as of/)).toBeOnTheScreen();
   });
 
   it('is replaced by current data when the network returns', async () => {
@@ -47,7 +47,7 @@ describe('the offline copy', () => {
 
     adapters.connectivity.setConnected(true);
 
-    expect(await screen.findByText('41%')).toBeVisible();
+    expect(await screen.findByText('41%')).toBeOnTheScreen();
   });
 
   it('is not shown to another account', async () => {
@@ -66,7 +66,7 @@ describe('the offline copy', () => {
 
     await renderApp({ user });
 
-    expect(await screen.findByText('Mia')).toBeVisible();
+    expect(await screen.findByText('Mia')).toBeOnTheScreen();
   });
 
   it('is discarded through the error screen when its shape is wrong', async () => {
@@ -84,7 +84,7 @@ describe('the offline copy', () => {
 
     await pressButton('Back to Pipit');
 
-    expect(await screen.findByText('Mia')).toBeVisible();
+    expect(await screen.findByText('Mia')).toBeOnTheScreen();
   });
 });
 
@@ -96,7 +96,7 @@ describe('a session that ends while the app is open', () => {
 
     expect(
       await screen.findByRole('button', { name: 'Sign in' }),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   it('returns to Welcome at the next reconnection when the user is disabled', async () => {
@@ -109,7 +109,7 @@ describe('a session that ends while the app is open', () => {
 
     expect(
       await screen.findByRole('button', { name: 'Sign in' }),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 });
 
@@ -132,6 +132,6 @@ it.each([
 
     await renderApp({ user });
 
-    expect(await screen.findByText(expectedSummary)).toBeVisible();
+    expect(await screen.findByText(expectedSummary)).toBeOnTheScreen();
   },
 );

@@ -154,6 +154,20 @@ describe('an own geofence', () => {
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
+  it('shows the saved value after two quick presses on its toggle', async () => {
+    await addGeofence(watch);
+    await openGeofenceList();
+    const toggle = await screen.findByRole('switch', { name: 'School alerts' });
+
+    fireEvent.press(toggle);
+    fireEvent.press(toggle);
+
+    await waitUntil(
+      async () => !(await listWatchDocuments(watch, 'geofences'))[0].enabled,
+    );
+    expect(toggle).not.toBeChecked();
+  });
+
   it('asks before unsaved changes are discarded', async () => {
     await openSchoolEditor();
     await pressControl('radio', 'Enters');

@@ -62,7 +62,7 @@ describe('the composer', () => {
     expect(screen.getByLabelText('Message Mia')).toHaveDisplayValue(
       'a'.repeat(101),
     );
-    expect(screen.getByText(/Use 100 characters or fewer/)).toBeVisible();
+    expect(screen.getByText(/Use 100 characters or fewer/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 

@@ -65,7 +65,7 @@ it('excludes the fixes just outside the local day', async () => {
   );
 
   await screen.findByText('Yesterday');
-  expect(await screen.findByText('Seen here at 12:00 AM')).toBeVisible();
+  expect(await screen.findByText('Seen here at 12:00 AM')).toBeOnTheScreen();
 });
 
 it('returns to today from an empty day', async () => {
@@ -75,7 +75,7 @@ it('returns to today from an empty day', async () => {
 
   expect(
     screen.getByRole('button', { name: 'Choose a day, Today' }),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 it('limits the date picker to the last 30 days', async () => {

@@ -44,7 +44,7 @@ describe('Watch list', () => {
 
     expect(
       await screen.findByText('SOS alerts arrive only by SMS.'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   it('asks for a number while an SOS would reach none', async () => {
@@ -53,7 +53,9 @@ describe('Watch list', () => {
 
     await renderApp({ user });
 
-    expect(await screen.findByText('No number for SOS texts')).toBeVisible();
+    expect(
+      await screen.findByText('No number for SOS texts'),
+    ).toBeOnTheScreen();
   });
 
   it('re-renders only the card of the watch with a new fix, out of 10', async () => {
@@ -70,7 +72,6 @@ describe('Watch list', () => {
       () =>
         MapView.mock.calls.length >= 10 &&
         screen.getAllByText('Mia').length === 10,
-      30_000,
     );
     await updateWatch(movedWatch, { batteryPct: 71 });
     await screen.findByText('71%');

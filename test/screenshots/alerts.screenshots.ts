@@ -4,6 +4,7 @@ import { openAlertsTab } from '../support/browser/alerts';
 import { expectHidden, expectVisible } from '../support/browser/assertions';
 import { captureState } from '../support/browser/captureState';
 import { getButton } from '../support/browser/controls';
+import { stallSnapshots } from '../support/browser/networkFaults';
 import { openApp } from '../support/browser/openApp';
 import { setAirplaneMode } from '../support/browser/phone';
 import { NO_POSITION } from '../support/buildAlert';
@@ -82,7 +83,7 @@ it('the inbox while it reads older pages', async () => {
   await expectVisible(page.getByText('No matching alerts'));
   await captureState(page, 'alerts/filter-no-result');
 
-  await page.route(/Firestore\/Listen/, () => {});
+  await stallSnapshots(page);
   await page.getByRole('radio', { name: 'Battery' }).click();
   await captureState(page, 'alerts/loading');
   await setAirplaneMode(page, true);

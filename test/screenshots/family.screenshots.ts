@@ -2,6 +2,7 @@ import { HOUR_MS } from '@pipit/domain/limits';
 import { expectHidden, expectVisible } from '../support/browser/assertions';
 import { captureState } from '../support/browser/captureState';
 import { getButton, getTextbox } from '../support/browser/controls';
+import { stallSnapshots } from '../support/browser/networkFaults';
 import { setAirplaneMode } from '../support/browser/phone';
 import { openSettings } from '../support/browser/settings';
 import { createFamily } from '../support/fixtures/family';
@@ -75,8 +76,7 @@ it('family activity', async () => {
 
   await getButton(page, 'Back').click();
   await expectHidden(page.getByText('You paired the watch'));
-  // The handler never answers, so the listener stays in its loading state.
-  await page.route('**/Listen/channel?**', () => {});
+  await stallSnapshots(page);
   await getButton(page, 'Family activity').click();
   await captureState(page, 'family/activity-loading');
   await setAirplaneMode(page, true);

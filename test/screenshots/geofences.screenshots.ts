@@ -4,6 +4,10 @@ import { expectVisible } from '../support/browser/assertions';
 import { captureState } from '../support/browser/captureState';
 import { getButton, getTextbox } from '../support/browser/controls';
 import { openGeofenceList } from '../support/browser/geofences';
+import {
+  restartBeforeSnapshot,
+  waitForOfflineCopy,
+} from '../support/browser/offlineCopy';
 import { setAirplaneMode } from '../support/browser/phone';
 import { pickDate } from '../support/browser/pickers';
 import { createUser } from '../support/fixtures/users';
@@ -148,4 +152,20 @@ it('a watch with no fix, long names and then 20 geofences', async () => {
   await captureState(page, 'geofences/edit-long-names', {
     includesSmallPhone: true,
   });
+});
+
+it('loading and error', async () => {
+  const user = await createUser();
+  await addGeofence(await createBoundWatch(user));
+  const page = await openGeofenceList({ user });
+  await waitForOfflineCopy(page, 'radiusM');
+  await restartBeforeSnapshot(page, 'geofences');
+  await getButton(page, /^Mia,/).click();
+  await getButton(page, 'Fences').click();
+  await expectVisible(page.getByRole('progressbar', { name: 'Loading' }));
+  await captureState(page, 'geofences/loading');
+
+  await setAirplaneMode(page, true);
+  await expectVisible(getButton(page, 'Retry'));
+  await captureState(page, 'geofences/error');
 });

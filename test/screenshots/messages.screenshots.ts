@@ -4,15 +4,14 @@ import { expectVisible } from '../support/browser/assertions';
 import { captureState } from '../support/browser/captureState';
 import { getButton } from '../support/browser/controls';
 import {
-  failCommits,
   getComposerInput,
   holdRecordButton,
   openThread,
   sendText,
-  stallSnapshots,
-  waitForOfflineCopy,
 } from '../support/browser/messages';
-import { openApp, restartApp } from '../support/browser/openApp';
+import { failCommits } from '../support/browser/networkFaults';
+import { restartBeforeSnapshot } from '../support/browser/offlineCopy';
+import { openApp } from '../support/browser/openApp';
 import { setAirplaneMode } from '../support/browser/phone';
 import { addVoiceMessage } from '../support/fixtures/messages';
 import { createUser } from '../support/fixtures/users';
@@ -125,16 +124,7 @@ it('microphone denied, loading and error', async () => {
   await expectVisible(getButton(page, 'Open Settings'));
   await captureState(page, 'messages/microphone-denied');
 
-  await waitForOfflineCopy(page, 'latestMessages');
-  // Renaming the field makes the offline copy look as it does before the thread's first snapshot.
-  await page.addInitScript(() => {
-    localStorage['persist:pipit'] = localStorage['persist:pipit'].replace(
-      'latestMessages',
-      'unused',
-    );
-  });
-  await stallSnapshots(page);
-  await restartApp(page);
+  await restartBeforeSnapshot(page, 'latestMessages');
   await openThread(page);
   await expectVisible(page.getByRole('progressbar', { name: 'Loading' }));
   await captureState(page, 'messages/loading');

@@ -1,7 +1,7 @@
 import { expectVisible } from '../support/browser/assertions';
 import { captureState } from '../support/browser/captureState';
 import { getButton, getTextbox } from '../support/browser/controls';
-import { restartApp } from '../support/browser/openApp';
+import { restartBeforeSnapshot } from '../support/browser/offlineCopy';
 import { setAirplaneMode } from '../support/browser/phone';
 import { pickPhoto } from '../support/browser/pickers';
 import { openSettings } from '../support/browser/settings';
@@ -111,15 +111,8 @@ it('no number for SOS texts, then full lists with long names', async () => {
 
 it('offline before the contacts were stored', async () => {
   const page = await openSettings({ user: (await createFamily()).primary });
+  await restartBeforeSnapshot(page, 'emergencyContacts');
   await setAirplaneMode(page, true);
-  await page.addInitScript(() => {
-    const offlineCopy = localStorage.getItem('persist:pipit')!;
-    localStorage.setItem(
-      'persist:pipit',
-      offlineCopy.replace('emergencyContacts', 'unusedKey'),
-    );
-  });
-  await restartApp(page);
   await getButton(page, /^Mia,/).click();
   await getButton(page, 'Settings').click();
   await expectVisible(page.getByText('Couldn’t load the settings'));

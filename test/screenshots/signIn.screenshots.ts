@@ -32,7 +32,7 @@ it('welcome and its timeout', async () => {
   await getTextbox(page, 'Email address').fill('sam@example.com');
   await getButton(page, 'Sign in').click();
   await captureState(page, 'sign-in/pending');
-  await expectVisible(page.getByText('That took too long'), 25_000);
+  await expectVisible(page.getByText('That took too long'));
   await captureState(page, 'sign-in/timeout');
 });
 

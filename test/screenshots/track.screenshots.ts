@@ -3,7 +3,7 @@ import { TOWN } from '../../dev/town/coordinates';
 import { expectVisible } from '../support/browser/assertions';
 import { captureState } from '../support/browser/captureState';
 import { getButton } from '../support/browser/controls';
-import { stallSnapshots } from '../support/browser/messages';
+import { stallSnapshots } from '../support/browser/networkFaults';
 import { openApp } from '../support/browser/openApp';
 import { setAirplaneMode } from '../support/browser/phone';
 import { getTrackMap, openYesterdaysTrack } from '../support/browser/track';

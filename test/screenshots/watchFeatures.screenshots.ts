@@ -69,7 +69,7 @@ it('a first SOS test that succeeds', async () => {
   await captureState(page, 'sos-test/first');
 
   await getButton(page, 'Send a test').click();
-  await expectVisible(page.getByText('App got it'), 20_000);
+  await expectVisible(page.getByText('App got it'));
   await captureState(page, 'sos-test/in-progress');
 
   const [sosTestRef] = await watch.watchRef

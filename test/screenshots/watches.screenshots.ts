@@ -3,7 +3,11 @@ import { TOWN } from '../../dev/town/coordinates';
 import { expectVisible } from '../support/browser/assertions';
 import { captureState } from '../support/browser/captureState';
 import { getButton } from '../support/browser/controls';
-import { openApp, restartApp } from '../support/browser/openApp';
+import {
+  restartBeforeSnapshot,
+  waitForOfflineCopy,
+} from '../support/browser/offlineCopy';
+import { openApp } from '../support/browser/openApp';
 import { setAirplaneMode } from '../support/browser/phone';
 import { createUser } from '../support/fixtures/users';
 import { addAlert, addGeofence } from '../support/fixtures/watchDocuments';
@@ -35,18 +39,8 @@ it('no watch, then an invitation', async () => {
 it('loading and error', async () => {
   const page = await openApp({ user: await createUser() });
   await expectVisible(page.getByText('No watch yet'));
-  await page.waitForFunction(() =>
-    localStorage.getItem('persist:pipit')?.includes('displayName'),
-  );
-  await page.addInitScript(() => {
-    const offlineCopy = JSON.parse(localStorage.getItem('persist:pipit')!);
-    localStorage.setItem(
-      'persist:pipit',
-      JSON.stringify({ ...offlineCopy, watches: undefined }),
-    );
-  });
-  await page.route('**/Listen/channel*', () => {});
-  await restartApp(page);
+  await waitForOfflineCopy(page, 'displayName');
+  await restartBeforeSnapshot(page, 'watches');
   await expectVisible(page.getByRole('progressbar', { name: 'Loading' }));
   await captureState(page, 'watches/loading');
 

@@ -58,21 +58,17 @@ export function createFakeAdapters(
     QrScanner: createFakeComponent('qr-scanner'),
     DateTimePicker: createFakeComponent('date-time-picker'),
     photoPicker: {
-      pickPhoto: jest
-        .fn()
-        .mockResolvedValue({
-          mimeType: 'image/jpeg',
-          contentBase64: 'cGhvdG8=',
-        }),
+      pickPhoto: jest.fn().mockResolvedValue({
+        mimeType: 'image/jpeg',
+        contentBase64: 'cGhvdG8=',
+      }),
     },
     voiceRecorder: {
       startRecording: jest.fn().mockResolvedValue(undefined),
-      stopRecording: jest
-        .fn()
-        .mockResolvedValue({
-          mimeType: 'audio/mp4',
-          contentBase64: 'Y2xpcA==',
-        }),
+      stopRecording: jest.fn().mockResolvedValue({
+        mimeType: 'audio/mp4',
+        contentBase64: 'Y2xpcA==',
+      }),
     },
     voicePlayer: {
       startPlayback: jest.fn().mockResolvedValue(undefined),

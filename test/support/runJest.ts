@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { getEmulatorVariables } from '../../dev/backend/emulatorVariables';
 import { startEmulators } from '../../dev/backend/startEmulators';
+import { startHeartbeat } from '../../dev/backend/startHeartbeat';
 import { TEST_ENVIRONMENT } from '../../dev/environments';
 import { startMailServer } from '../../dev/mail/startMailServer';
 import { runScript } from '../../scripts/runScript';
@@ -9,10 +10,13 @@ import { checkIndexes } from './checkIndexes';
 import { resetProjectIds } from './projectRegistry';
 
 async function runJestWithServers(jestArguments: string[]) {
+  // In a run of minutes, Java's optimizing compiler takes more CPU time than it saves.
+  process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
   const servers = await Promise.all([
     startMailServer(TEST_ENVIRONMENT),
     startEmulators(TEST_ENVIRONMENT),
   ]);
+  servers.push(startHeartbeat(TEST_ENVIRONMENT));
   try {
     resetProjectIds();
     const jest = spawn('jest', jestArguments, {

@@ -13,6 +13,8 @@ const LIBRARY_WARNINGS = [
   'Dependencies should only be used on the web',
   // The test renderer has no native view handles.
   "Couldn't find the scrollable node handle id",
+  // The emulator answers 400 on a channel that the SDK has just closed, as at sign-out.
+  'transport errored',
 ];
 
 const printWarning = console.warn;
@@ -21,3 +23,6 @@ console.warn = (...values) => {
     printWarning(...values);
   }
 };
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;

@@ -8,7 +8,7 @@ import { createCustomToken, type TestUser } from '../fixtures/users';
 import { openPage } from './pages';
 import { servePreview, type PanelContent } from './previewServer';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 export const WIDE_VIEWPORT = { width: 1280, height: 900 };
 

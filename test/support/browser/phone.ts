@@ -8,7 +8,7 @@ const NETWORK_ERROR_PATTERN =
   /airplane-mode|cleardot\.gif|transport errored|"code":"unavailable"|Could not reach Cloud Firestore backend/;
 
 /** Returns dialedNumbers, sharedTexts, notifications and settingsOpenCount. */
-export function getPhoneState(page: Page) {
+function getPhoneState(page: Page) {
   return page.evaluate(() => window.previewPhone.getState());
 }
 
