@@ -1,5 +1,7 @@
 const reactNativePreset = require('@react-native/jest-preset');
 
+const RETRY_SETUP_PATH = '<rootDir>/test/support/retryEmulatorFaults.js';
+
 function createNodeProject(name) {
   return {
     displayName: name,
@@ -24,7 +26,10 @@ function createPhoneProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/setUpNetwork.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setUpPhone.js',
+      RETRY_SETUP_PATH,
+    ],
     transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@notifee|lucide-react-native|(.*/)?uuid|immer|react-redux|@reduxjs))',
@@ -36,10 +41,12 @@ module.exports = {
   testTimeout: 120_000,
   // Tests mostly wait for the emulators, so three workers are faster than one on 2 cores too.
   maxWorkers: 3,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
     ...['unit', 'functions', 'rules'].map(createNodeProject),
     {
       ...createNodeProject('acceptance'),
+      setupFilesAfterEnv: [RETRY_SETUP_PATH],
       globalSetup: '<rootDir>/test/support/browser/buildPreview.js',
       testEnvironment: '<rootDir>/test/support/browser/environment.js',
       globals: { DEVICE_SCALE_FACTOR: 1 },

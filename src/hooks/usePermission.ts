@@ -1,8 +1,8 @@
 import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useAdapters } from '../contexts/DependenciesContext';
 import type { PermissionName, PermissionStatus } from '../platform/adapters';
 import { setPermissionStatus } from '../store/slices/deviceSlice';
-import { useIsAppActive } from './useIsAppActive';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 interface Permission {
@@ -16,15 +16,20 @@ interface Permission {
 export function usePermission(name: PermissionName): Permission {
   const { permissions } = useAdapters();
   const dispatch = useAppDispatch();
-  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (isAppActive) {
-      permissions
-        .getStatus(name)
-        .then(status => dispatch(setPermissionStatus({ name, status })));
+    async function refreshStatus(): Promise<void> {
+      dispatch(
+        setPermissionStatus({
+          name,
+          status: await permissions.getStatus(name),
+        }),
+      );
     }
-  }, [dispatch, isAppActive, name, permissions]);
+    refreshStatus();
+    const subscription = AppState.addEventListener('change', refreshStatus);
+    return () => subscription.remove();
+  }, [dispatch, name, permissions]);
 
   const requestPermission = useCallback(async () => {
     const status = await permissions.requestPermission(name);

@@ -34,7 +34,7 @@ it('lists the SOS text in the panel after the SOS key is held', async () => {
   await expectVisible(
     page
       .getByRole('region', { name: 'Mail and SMS' })
-      .getByText(/SOS.*Juniper/),
+      .getByText('Juniper sent an SOS'),
   );
 });
 

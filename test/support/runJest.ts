@@ -10,8 +10,6 @@ import { checkIndexes } from './checkIndexes';
 import { resetProjectIds } from './projectRegistry';
 
 async function runJestWithServers(jestArguments: string[]) {
-  // In a run of minutes, Java's optimizing compiler takes more CPU time than it saves.
-  process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
   const servers = await Promise.all([
     startMailServer(TEST_ENVIRONMENT),
     startEmulators(TEST_ENVIRONMENT),

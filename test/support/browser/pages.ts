@@ -10,6 +10,7 @@ import {
 import { findExecutable } from '../../../dev/prerequisites';
 import { LOOPBACK_HOST } from '../../../dev/environments';
 import { DEFAULT_TIMEOUT_MS } from '../fixtures/waitUntil';
+import { trackFirestoreChannels } from './firestoreChannels';
 import { getProblems, recordConsoleProblems } from './pageProblems';
 
 const FAILURE_DIRECTORY = 'build/failures';
@@ -18,7 +19,11 @@ const FAILURE_DIRECTORY = 'build/failures';
 declare const hasTestFailed: boolean;
 
 let browser: Browser | undefined;
-const openPages: { page: Page; server: Server }[] = [];
+const openPages: {
+  page: Page;
+  server: Server;
+  terminateChannels: () => Promise<unknown>;
+}[] = [];
 
 function launchChromium() {
   const executablePath =
@@ -58,7 +63,11 @@ export async function openPage(server: Server, options: BrowserContextOptions) {
   const page = await browser!.newPage(options);
   page.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
   recordConsoleProblems(page);
-  openPages.push({ page, server });
+  openPages.push({
+    page,
+    server,
+    terminateChannels: trackFirestoreChannels(page),
+  });
   return page;
 }
 
@@ -69,16 +78,19 @@ beforeAll(async () => {
 afterEach(async () => {
   const problems = openPages.flatMap(({ page }) => getProblems(page));
   await Promise.all(
-    openPages.splice(0).map(async ({ page, server }, pageIndex) => {
-      try {
-        if (hasTestFailed || problems.length > 0) {
-          await saveFailureFiles(page, pageIndex);
+    openPages
+      .splice(0)
+      .map(async ({ page, server, terminateChannels }, pageIndex) => {
+        try {
+          if (hasTestFailed || problems.length > 0) {
+            await saveFailureFiles(page, pageIndex);
+          }
+        } finally {
+          await page.close();
+          await terminateChannels();
+          server.close();
         }
-      } finally {
-        await page.close();
-        server.close();
-      }
-    }),
+      }),
   );
   if (problems.length > 0) {
     throw new Error(`The page reported problems:\n${problems.join('\n')}`);
