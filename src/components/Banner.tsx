@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import type { Tone } from '../theme/themes';
 import { radii, spacing } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The action wraps below the text when less than this width, times the font scale, would remain. */
+const MIN_TEXT_WIDTH = 120;
 
 interface BannerProps {
   icon: IconGlyph;
@@ -23,10 +26,11 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon glyph={icon} color={tone} />
-      <View accessible aria-live="polite" style={styles.text}>
+      <View accessible aria-live="polite" style={[styles.text, { flexBasis }]}>
         <Text variant="label" color={tone}>
           {title}
         </Text>
@@ -53,8 +57,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: '35%', alignItems: 'flex-end', justifyContent: 'center' },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

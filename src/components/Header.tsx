@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   largeRow: { minHeight: 72 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   action: { minWidth: sizes.touchTarget },
 });

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1 },
-  value: { maxWidth: '35%', textAlign: 'right' },
+  value: { maxWidth: '42%', textAlign: 'right' },
 });

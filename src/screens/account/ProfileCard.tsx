@@ -9,6 +9,7 @@ import { Gradient } from '../../components/Gradient';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { getInitial } from '../../format/text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useProfile } from '../../hooks/useSession';
 import { radii, spacing } from '../../theme/tokens';
 import { NameSheet } from './NameSheet';
@@ -16,6 +17,7 @@ import { NameSheet } from './NameSheet';
 export function ProfileCard(): ReactNode {
   const navigation = useNavigation();
   const { displayName, email, phoneE164 } = useProfile();
+  const isNarrow = useIsNarrowWindow();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card isPadded={false} style={styles.card}>
@@ -31,8 +33,8 @@ export function ProfileCard(): ReactNode {
           <Text
             variant="secondary"
             color="textSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            numberOfLines={isNarrow ? undefined : 1}
+            adjustsFontSizeToFit={!isNarrow}
           >
             {email}
           </Text>

@@ -11,6 +11,7 @@ import { ListCard } from '../../components/ListCard';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNickname } from '../../hooks/useWatch';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -79,20 +80,23 @@ function SelectedChildButton({
   onPress,
 }: ChildButtonProps): ReactNode {
   const nickname = useNickname(watchId);
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable
       aria-label={`${LABEL}, ${nickname}`}
       onPress={onPress}
       style={styles.selectedChild}
     >
-      <Text
-        variant="label"
-        color="primary"
-        numberOfLines={1}
-        style={styles.selectedName}
-      >
-        Only {nickname}
-      </Text>
+      {!isNarrow && (
+        <Text
+          variant="label"
+          color="primary"
+          numberOfLines={1}
+          style={styles.selectedName}
+        >
+          Only {nickname}
+        </Text>
+      )}
       <WatchAvatar watchId={watchId} size={sizes.touchTarget} />
     </Touchable>
   );
