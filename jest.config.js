@@ -1,11 +1,13 @@
 const reactNativePreset = require('@react-native/jest-preset');
 
+const ENVIRONMENT_SETUP_PATH = '<rootDir>/test/support/setUpEnvironment.js';
 const RETRY_SETUP_PATH = '<rootDir>/test/support/retryEmulatorFaults.js';
 
 function createNodeProject(name) {
   return {
     displayName: name,
     testEnvironment: 'node',
+    setupFiles: [ENVIRONMENT_SETUP_PATH],
     testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     transformIgnorePatterns: ['node_modules/(?!uuid)'],
@@ -24,6 +26,7 @@ function createPhoneProject(platform) {
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
+      ENVIRONMENT_SETUP_PATH,
       '<rootDir>/test/support/setUpNetwork.js',
     ],
     setupFilesAfterEnv: [
@@ -39,9 +42,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  // Tests mostly wait for the emulators, so three workers are faster than one on 2 cores too.
-  maxWorkers: 3,
-  testSequencer: '<rootDir>/test/support/sequencer.js',
+  // One per entry of WORKER_ENVIRONMENTS.
+  maxWorkers: 2,
   projects: [
     ...['unit', 'functions', 'rules'].map(createNodeProject),
     {

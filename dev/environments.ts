@@ -5,7 +5,7 @@ export const METRO_PORT = 8081;
 
 /** A set of local servers. The emulator ports repeat firebase.<name>.json. */
 export interface Environment {
-  name: 'dev' | 'test';
+  name: string;
   projectId: string;
   ports: {
     auth: number;

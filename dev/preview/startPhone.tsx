@@ -11,7 +11,7 @@ import { connectToEmulators, getFirebaseOptions } from '../connectToEmulators';
 import {
   DEV_ENVIRONMENT,
   LOOPBACK_HOST,
-  TEST_ENVIRONMENT,
+  type Environment,
 } from '../environments';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { Panel } from './panel/Panel';
@@ -21,8 +21,14 @@ import { disableFocusScrolling } from './phone/disableFocusScrolling';
 import { getPhoneState, updatePhoneSettings } from './phone/phoneStore';
 import { SystemOverlay } from './phone/SystemOverlay';
 
-const environment =
-  import.meta.env.MODE === 'test' ? TEST_ENVIRONMENT : DEV_ENVIRONMENT;
+declare global {
+  interface Window {
+    /** Set by browser tests before the page loads. */
+    testEnvironment?: Environment;
+  }
+}
+
+const environment = window.testEnvironment ?? DEV_ENVIRONMENT;
 
 /** Renders the app into rootElement, and the panel beside the phone frame or in a drawer. */
 export function startPhone(rootElement: HTMLElement): void {

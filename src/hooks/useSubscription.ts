@@ -8,7 +8,7 @@ export interface SubscriptionResult<Data> {
   status: 'loading' | 'ready' | 'error';
   /** The last value received. While status is not ready, it may be from the previous `subscribe`. */
   data: Data | undefined;
-  resubscribe: () => void;
+  retrySubscription: () => void;
 }
 
 interface SubscriptionState<Data> {
@@ -49,13 +49,17 @@ export function useSubscription<Data>(
     };
   }, [subscribe, retryCount]);
 
-  function resubscribe(): void {
+  function retrySubscription(): void {
     setState({ data });
     setRetryCount(retryCount + 1);
   }
 
   if (source !== subscribe) {
-    return { status: isConnected ? 'loading' : 'error', data, resubscribe };
+    return {
+      status: isConnected ? 'loading' : 'error',
+      data,
+      retrySubscription,
+    };
   }
-  return { status: hasFailed ? 'error' : 'ready', data, resubscribe };
+  return { status: hasFailed ? 'error' : 'ready', data, retrySubscription };
 }

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/environments';
+import { LOOPBACK_HOST, type Environment } from '../../dev/environments';
 import indexFile from '../../firestore.indexes.json';
+import { WORKER_ENVIRONMENTS } from './environments';
 import {
   findExemptedFields,
   findMissingIndexes,
@@ -12,9 +13,12 @@ interface IndexUsage {
   reports?: { index: Omit<Index, 'collectionGroup'> & { name: string } }[];
 }
 
-async function fetchUsedIndexes(projectId: string): Promise<Index[]> {
+async function fetchUsedIndexes(
+  { ports }: Environment,
+  projectId: string,
+): Promise<Index[]> {
   const response = await fetch(
-    `http://${LOOPBACK_HOST}:${TEST_ENVIRONMENT.ports.firestore}/emulator/v1/projects/${projectId}:indexUsage?database=projects/${projectId}/databases/(default)`,
+    `http://${LOOPBACK_HOST}:${ports.firestore}/emulator/v1/projects/${projectId}:indexUsage?database=projects/${projectId}/databases/(default)`,
   );
   if (!response.ok) {
     throw new Error(`indexUsage of ${projectId} returned ${response.status}`);
@@ -41,8 +45,13 @@ function readShippedSources() {
 
 /** Throws an error with one line for each query that firestore.indexes.json would not serve in production. */
 export async function checkIndexes() {
-  const projectIds = [TEST_ENVIRONMENT.projectId, ...readProjectIds()];
-  const usedIndexes = await Promise.all(projectIds.map(fetchUsedIndexes));
+  const usedIndexes = await Promise.all(
+    WORKER_ENVIRONMENTS.flatMap(environment =>
+      [environment.projectId, ...readProjectIds()].map(projectId =>
+        fetchUsedIndexes(environment, projectId),
+      ),
+    ),
+  );
   const sourceFiles = readShippedSources();
   const allSource = sourceFiles.map(({ source }) => source).join('\n');
 

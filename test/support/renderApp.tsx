@@ -19,7 +19,8 @@ import {
   connectToEmulators,
   getFirebaseOptions,
 } from '../../dev/connectToEmulators';
-import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/environments';
+import { LOOPBACK_HOST } from '../../dev/environments';
+import { WORKER_ENVIRONMENT } from './environments';
 import { App } from '../../src/App';
 import type { PlatformAdapters } from '../../src/platform/adapters';
 import { createBackend, type Backend } from '../../src/services/backend';
@@ -63,10 +64,13 @@ afterEach(async () => {
 
 /** Creates a client of the test emulators, signed in as user if one is given. */
 export async function createTestBackend(user?: Pick<TestUser, 'userId'>) {
-  const app = initializeApp(getFirebaseOptions(TEST_ENVIRONMENT), randomUUID());
+  const app = initializeApp(
+    getFirebaseOptions(WORKER_ENVIRONMENT),
+    randomUUID(),
+  );
   const backend = connectToEmulators(
     createBackend(app, inMemoryPersistence),
-    TEST_ENVIRONMENT,
+    WORKER_ENVIRONMENT,
     LOOPBACK_HOST,
   );
   backends.push(backend);

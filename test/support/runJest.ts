@@ -1,27 +1,35 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { getEmulatorVariables } from '../../dev/backend/emulatorVariables';
 import { startEmulators } from '../../dev/backend/startEmulators';
 import { startHeartbeat } from '../../dev/backend/startHeartbeat';
-import { TEST_ENVIRONMENT } from '../../dev/environments';
+import type { Environment } from '../../dev/environments';
 import { startMailServer } from '../../dev/mail/startMailServer';
 import { runScript } from '../../scripts/runScript';
 import { checkIndexes } from './checkIndexes';
+import { WORKER_ENVIRONMENTS } from './environments';
 import { resetProjectIds } from './projectRegistry';
 
-async function runJestWithServers(jestArguments: string[]) {
+async function startServers(environment: Environment) {
   const servers = await Promise.all([
-    startMailServer(TEST_ENVIRONMENT),
-    startEmulators(TEST_ENVIRONMENT),
+    startMailServer(environment),
+    startEmulators(environment),
   ]);
-  servers.push(startHeartbeat(TEST_ENVIRONMENT));
+  return [...servers, startHeartbeat(environment)];
+}
+
+async function runJestWithServers(jestArguments: string[]) {
+  // In a run of minutes, Java's optimizing compiler costs more CPU time than it saves.
+  process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
+  const servers = (
+    await Promise.all(WORKER_ENVIRONMENTS.map(startServers))
+  ).flat();
   try {
     resetProjectIds();
     const jest = spawn('jest', jestArguments, {
       stdio: 'inherit',
       env: {
         ...process.env,
-        ...getEmulatorVariables(TEST_ENVIRONMENT),
+        METADATA_SERVER_DETECTION: 'none',
         TZ: 'America/Los_Angeles',
         LC_ALL: 'en_US.UTF-8',
       },
@@ -40,6 +48,6 @@ export async function runJest(jestArguments: string[]) {
     process.once(signal, () => process.exit(1));
   }
   await runScript(() => runJestWithServers(jestArguments));
-  // If one server failed to start, the other is still listening.
+  // If one server failed to start, the others are still listening.
   process.exit();
 }

@@ -19,7 +19,7 @@ const LIBRARY_WARNINGS = [
 
 const printWarning = console.warn;
 console.warn = (...values) => {
-  if (!LIBRARY_WARNINGS.some(warning => String(values[0]).includes(warning))) {
+  if (!LIBRARY_WARNINGS.some(warning => values.join(' ').includes(warning))) {
     printWarning(...values);
   }
 };

@@ -18,7 +18,9 @@ export function useFamilyActivity(watchId: string): FamilyActivity {
   const session = useSession();
   const [pageCount, setPageCount] = useState(1);
   const eventCount = pageCount * PAGE_SIZE;
-  const { data, status, resubscribe } = useSubscription<WithId<AuditEvent>[]>(
+  const { data, status, retrySubscription } = useSubscription<
+    WithId<AuditEvent>[]
+  >(
     useCallback(
       // The extra event tells whether there is a next page.
       observer =>
@@ -29,7 +31,7 @@ export function useFamilyActivity(watchId: string): FamilyActivity {
   return {
     data: data?.slice(0, eventCount),
     status,
-    resubscribe,
+    retrySubscription,
     hasNextPage: data !== undefined && data.length > eventCount,
     loadNextPage: () => setPageCount(pageCount + 1),
   };

@@ -22,7 +22,7 @@ export interface DayTrack extends Omit<SubscriptionResult<unknown>, 'data'> {
 export function useDayTrack(watchId: string, time: EpochMs): DayTrack {
   const session = useSession();
   const geofences = useGeofences(watchId);
-  const { status, data, resubscribe } = useSubscription<LocationFix[]>(
+  const { status, data, retrySubscription } = useSubscription<LocationFix[]>(
     useCallback(
       observer =>
         subscribeToFixes(session, watchId, getDayRange(time), observer),
@@ -35,5 +35,5 @@ export function useDayTrack(watchId: string, time: EpochMs): DayTrack {
     () => buildTimeline(track.points, geofences),
     [geofences, track],
   );
-  return { status, track, timeline, resubscribe };
+  return { status, track, timeline, retrySubscription };
 }

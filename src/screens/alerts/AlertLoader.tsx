@@ -22,7 +22,7 @@ export function AlertLoader({
   alertId,
   renderAlert,
 }: AlertLoaderProps): ReactNode {
-  const { data: alert, status, resubscribe } = useAlert(watchId, alertId);
+  const { data: alert, status, retrySubscription } = useAlert(watchId, alertId);
   // Until the server has answered, the store may lack other unread alerts.
   useMarkAlertsRead(({ id }) => status === 'ready' && id === alertId);
   if (alert) {
@@ -37,7 +37,10 @@ export function AlertLoader({
         </>
       )}
       {status === 'error' && (
-        <ErrorState title="Couldn’t load this alert" onRetry={resubscribe} />
+        <ErrorState
+          title="Couldn’t load this alert"
+          onRetry={retrySubscription}
+        />
       )}
       {status === 'ready' && (
         <EmptyState

@@ -33,7 +33,7 @@ export function SosTestScreen({ route }: ScreenProps<'SosTest'>): ReactNode {
         {latestTest.status === 'error' ? (
           <ErrorState
             title="Couldn’t load the last test"
-            onRetry={latestTest.resubscribe}
+            onRetry={latestTest.retrySubscription}
           />
         ) : (
           <SkeletonList />

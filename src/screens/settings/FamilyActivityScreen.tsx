@@ -69,7 +69,7 @@ function NoActivity({ activity }: { activity: FamilyActivity }): ReactNode {
       return (
         <ErrorState
           title="Couldn’t load the activity"
-          onRetry={activity.resubscribe}
+          onRetry={activity.retrySubscription}
         />
       );
     case 'ready':
@@ -92,7 +92,7 @@ function NextPageButton({ activity }: { activity: FamilyActivity }): ReactNode {
     <Button
       label="Couldn’t load more. Retry"
       variant="link"
-      onPress={activity.resubscribe}
+      onPress={activity.retrySubscription}
     />
   ) : (
     <Button

@@ -42,7 +42,7 @@ export function TrackReplayScreen({
         {status === 'error' ? (
           <ErrorState
             title="Couldn’t load the track"
-            onRetry={replay.resubscribe}
+            onRetry={replay.retrySubscription}
           />
         ) : (
           <EmptyState

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@pipit/domain/limits';
 import { createLocalDependencies } from '../../../dev/backend/localDependencies';
-import { getFunctionsUrl, TEST_ENVIRONMENT } from '../../../dev/environments';
+import { getFunctionsUrl } from '../../../dev/environments';
+import { WORKER_ENVIRONMENT } from '../../support/environments';
 import { createVoiceClipUrl } from '../../../functions/src/media/createVoiceClipUrl';
 import { getGuardianshipRef } from '../../../functions/src/runtime/references';
 import { auth, firestore } from '../../support/fixtures/admin';
@@ -12,7 +13,7 @@ import { buildInvocation } from '../support/invocation';
 const dependencies = createLocalDependencies(
   firestore,
   auth,
-  TEST_ENVIRONMENT.ports.smtp,
+  WORKER_ENVIRONMENT.ports.smtp,
 );
 
 const CONTENT = Buffer.from([0, 1, 2, 253, 254, 255]);
@@ -44,9 +45,12 @@ async function createUrl({ messageId = 'voice', createdAt = Date.now() } = {}) {
 }
 
 async function fetchClip(url: string, headers: Record<string, string> = {}) {
-  const response = await fetch(`${getFunctionsUrl(TEST_ENVIRONMENT)}/${url}`, {
-    headers,
-  });
+  const response = await fetch(
+    `${getFunctionsUrl(WORKER_ENVIRONMENT)}/${url}`,
+    {
+      headers,
+    },
+  );
   return {
     status: response.status,
     headers: Object.fromEntries(response.headers),

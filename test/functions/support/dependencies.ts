@@ -2,6 +2,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { clearFirestore } from '../../support/clearFirestore';
 import { registerProjectId } from '../../support/projectRegistry';
 import {
   createRecordingMailer,
@@ -13,25 +14,12 @@ export const START_TIME = Date.parse('2027-01-11T16:00:00Z');
 
 export type TestDependencies = ReturnType<typeof setUpDependencies>;
 
-async function clearFirestore(projectId: string) {
-  const response = await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
-  if (!response.ok) {
-    throw new Error(`Clearing ${projectId} returned ${response.status}`);
-  }
-}
-
 /**
  * Call once at the top of a test file. The file gets an emulator project of
  * its own, in which no trigger fires. Each test starts at START_TIME with an
  * empty Firestore and new recording fakes.
  */
 export function setUpDependencies() {
-  if (!process.env.FIRESTORE_EMULATOR_HOST) {
-    throw new Error('FIRESTORE_EMULATOR_HOST is not set; run `npm test`');
-  }
   const projectId = `demo-${randomUUID().slice(0, 8)}`;
   registerProjectId(projectId);
   const app = initializeApp({ projectId }, projectId);

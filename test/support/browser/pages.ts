@@ -9,6 +9,7 @@ import {
 } from 'playwright-core';
 import { findExecutable } from '../../../dev/prerequisites';
 import { LOOPBACK_HOST } from '../../../dev/environments';
+import { WORKER_ENVIRONMENT } from '../environments';
 import { DEFAULT_TIMEOUT_MS } from '../fixtures/waitUntil';
 import { trackFirestoreChannels } from './firestoreChannels';
 import { getProblems, recordConsoleProblems } from './pageProblems';
@@ -61,6 +62,9 @@ async function saveFailureFiles(page: Page, pageIndex: number) {
 /** Opens a page in a context of its own. The page and server are closed after the test. */
 export async function openPage(server: Server, options: BrowserContextOptions) {
   const page = await browser!.newPage(options);
+  await page.addInitScript(environment => {
+    window.testEnvironment = environment;
+  }, WORKER_ENVIRONMENT);
   page.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
   recordConsoleProblems(page);
   openPages.push({

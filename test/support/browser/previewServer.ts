@@ -2,7 +2,8 @@ import express from 'express';
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../../dev/environments';
+import { LOOPBACK_HOST } from '../../../dev/environments';
+import { WORKER_ENVIRONMENT } from '../environments';
 import {
   createPanelApi,
   type PanelSources,
@@ -21,7 +22,12 @@ export async function servePreview({
   const server: Server = express()
     .use(
       '/api',
-      createPanelApi({ environment: TEST_ENVIRONMENT, auth, logins, watches }),
+      createPanelApi({
+        environment: WORKER_ENVIRONMENT,
+        auth,
+        logins,
+        watches,
+      }),
     )
     .use(express.static(BUILD_DIRECTORY))
     .listen(0, LOOPBACK_HOST);

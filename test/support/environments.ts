@@ -1,0 +1,23 @@
+import { TEST_ENVIRONMENT, type Environment } from '../../dev/environments';
+
+/**
+ * One environment per Jest worker. In a shared emulator, each commit runs every
+ * worker's listeners again, and it fails when one of them closes at that moment.
+ */
+export const WORKER_ENVIRONMENTS: Environment[] = [
+  TEST_ENVIRONMENT,
+  {
+    name: 'test2',
+    projectId: 'demo-pipit-test2',
+    ports: {
+      auth: 9201,
+      firestore: 8182,
+      functions: 5103,
+      smtp: 2627,
+      inbox: 8127,
+    },
+  },
+];
+
+export const WORKER_ENVIRONMENT =
+  WORKER_ENVIRONMENTS[Number(process.env.JEST_WORKER_ID) - 1];
