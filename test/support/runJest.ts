@@ -17,7 +17,10 @@ async function startServers(environment: Environment) {
   return [...servers, startHeartbeat(environment)];
 }
 
-async function runJestWithServers(jestArguments: string[]) {
+async function runJestWithServers(
+  jestArguments: string[],
+  signal: AbortSignal,
+) {
   // In a run of minutes, Java's optimizing compiler costs more CPU time than it saves.
   process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
   const servers = (
@@ -27,6 +30,7 @@ async function runJestWithServers(jestArguments: string[]) {
     resetProjectIds();
     const jest = spawn('jest', jestArguments, {
       stdio: 'inherit',
+      signal,
       env: {
         ...process.env,
         METADATA_SERVER_DETECTION: 'none',
@@ -44,10 +48,12 @@ async function runJestWithServers(jestArguments: string[]) {
 
 /** Runs Jest against the test environment's servers. The exit code is nonzero if a test fails or a query lacks its index. */
 export async function runJest(jestArguments: string[]) {
+  // An interrupt ends Jest only, so that the servers are still closed in order.
+  const interruption = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => process.exit(1));
+    process.on(signal, () => interruption.abort());
   }
-  await runScript(() => runJestWithServers(jestArguments));
+  await runScript(() => runJestWithServers(jestArguments, interruption.signal));
   // If one server failed to start, the others are still listening.
   process.exit();
 }
