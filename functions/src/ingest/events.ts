@@ -7,6 +7,7 @@ import type { EpochMs } from '@pipit/domain/types/common';
 import type { LocationFix } from '@pipit/domain/types/fix';
 import { Timestamp } from 'firebase-admin/firestore';
 import { DELAY_THRESHOLD_MS, type NewAlert } from '../alerts/storeAlerts';
+import type { NotificationKey } from '../runtime/serverDocuments';
 import type { IngestContext } from './ingestContext';
 
 /** Lets emergency services call back after an SOS. */
@@ -48,6 +49,19 @@ export function applySosEvents(context: IngestContext): void {
       );
     }
   }
+}
+
+/**
+ * A resend can follow an attempt that committed but did not dispatch. Dispatching
+ * is idempotent, so these need not wait for processDeadlines.
+ */
+export function listResentSosNotifications({
+  report,
+  newEvents,
+}: IngestContext): NotificationKey[] {
+  return report.events
+    .filter(event => event.type === 'sos' && !newEvents.includes(event))
+    .map(({ id }) => ({ kind: 'sos', subjectId: id, repeatIndex: 0 }));
 }
 
 export function applyWristEvents(context: IngestContext): void {

@@ -31,6 +31,7 @@ import {
   applyPowerState,
   applySosEvents,
   applyWristEvents,
+  listResentSosNotifications,
   recordEventIds,
 } from './events';
 import { loadIngestContext, type IngestContext } from './ingestContext';
@@ -60,6 +61,7 @@ function applyReport(context: IngestContext): NotificationKey[] {
   return [
     ...storeAlerts({ ...context, batteryPct }, newAlerts),
     ...storeVoiceMessages(context),
+    ...listResentSosNotifications(context),
   ];
 }
 

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@pipit/domain/limits';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
+import { injectFaults } from '../support/faultInjection';
 import { addGuardian } from '../support/fixtures';
 import { buildEvent, buildFix, INSIDE, OUTSIDE } from '../support/reportItems';
 import {
@@ -91,6 +92,19 @@ it('raises one alert and one SMS per number for an event sent three times', asyn
   await watch.sendReport(report);
 
   expect(await watch.readAlertTypes()).toEqual(['sos']);
+  expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
+});
+
+it('sends the texts on a resend when the first attempt failed right after its commit', async () => {
+  const report = { events: [buildEvent('sos', START_TIME)] };
+  const shouldFail = jest.fn().mockReturnValueOnce(false).mockReturnValue(true);
+  const endFaults = injectFaults(dependencies, shouldFail);
+  await expect(watch.sendReport(report).finally(endFaults)).rejects.toThrow(
+    'Injected fault',
+  );
+
+  await watch.sendReport(report);
+
   expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
 });
 
