@@ -39,6 +39,7 @@ describe.each`
   ${'devices/1'}                       | ${NOBODY}                    | ${NOBODY}    | ${NOBODY}    | ${NOBODY}  | ${NOBODY}
   ${'verificationCodes/1'}             | ${NOBODY}                    | ${NOBODY}    | ${NOBODY}    | ${NOBODY}  | ${NOBODY}
   ${'rateLimits/1'}                    | ${NOBODY}                    | ${NOBODY}    | ${NOBODY}    | ${NOBODY}  | ${NOBODY}
+  ${'transactionReceipts/1'}           | ${NOBODY}                    | ${NOBODY}    | ${NOBODY}    | ${NOBODY}  | ${NOBODY}
   ${'voiceClipTokens/1'}               | ${NOBODY}                    | ${NOBODY}    | ${NOBODY}    | ${NOBODY}  | ${NOBODY}
   ${'pendingTasks/1'}                  | ${NOBODY}                    | ${NOBODY}    | ${NOBODY}    | ${NOBODY}  | ${NOBODY}
 `('$path', ({ path, ...rolesByOperation }) => {

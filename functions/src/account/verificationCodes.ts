@@ -16,6 +16,7 @@ import type { Dependencies } from '../runtime/dependencies';
 import { createFailure } from '../runtime/failure';
 import { logFailure } from '../runtime/logFailure';
 import { generateNumericCode } from '../runtime/numericCode';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 import { computeSha256 } from '../runtime/sha256';
 
 export const CODE_TTL_MIN = VERIFICATION_CODE_TTL_MS / MINUTE_MS;
@@ -77,27 +78,31 @@ function createAttemptFailure(attemptCount: number): HttpsError {
 
 /** Deletes the stored code and returns its recipient if code matches; otherwise counts the attempt and throws. */
 export async function consumeCode(
-  { firestore, getCurrentTime }: Dependencies,
+  dependencies: Dependencies,
   codeRef: DocumentReference<StoredCode>,
   code: string,
 ): Promise<string> {
-  const result = await firestore.runTransaction(async transaction => {
-    const storedCode = (await transaction.get(codeRef)).data();
-    if (!storedCode || storedCode.expiresAt.toMillis() <= getCurrentTime()) {
-      throw createFailure('code_expired', 'code is expired or already used');
-    }
-    if (storedCode.attemptCount >= MAX_VERIFICATION_ATTEMPTS) {
-      throw createAttemptFailure(storedCode.attemptCount);
-    }
-    if (computeSha256(storedCode.salt + code) !== storedCode.codeHash) {
-      const attemptCount = storedCode.attemptCount + 1;
-      transaction.update(codeRef, { attemptCount });
-      // Throwing here would roll back attemptCount.
-      return createAttemptFailure(attemptCount);
-    }
-    transaction.delete(codeRef);
-    return storedCode.recipient;
-  });
+  const { getCurrentTime } = dependencies;
+  const result = await runIdempotentTransaction(
+    dependencies,
+    async transaction => {
+      const storedCode = (await transaction.get(codeRef)).data();
+      if (!storedCode || storedCode.expiresAt.toMillis() <= getCurrentTime()) {
+        throw createFailure('code_expired', 'code is expired or already used');
+      }
+      if (storedCode.attemptCount >= MAX_VERIFICATION_ATTEMPTS) {
+        throw createAttemptFailure(storedCode.attemptCount);
+      }
+      if (computeSha256(storedCode.salt + code) !== storedCode.codeHash) {
+        const attemptCount = storedCode.attemptCount + 1;
+        transaction.update(codeRef, { attemptCount });
+        // Throwing here would roll back attemptCount.
+        return createAttemptFailure(attemptCount);
+      }
+      transaction.delete(codeRef);
+      return storedCode.recipient;
+    },
+  );
   if (result instanceof HttpsError) {
     throw result;
   }

@@ -14,6 +14,7 @@ import {
   queryOpenSosAlerts,
   type WatchRef,
 } from '../runtime/references';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 
 /**
  * Returns alertId and the open SOS alerts before it, or none if alertId is
@@ -48,42 +49,45 @@ export const acknowledgeAlert = createAuthenticatedHandler<'acknowledgeAlert'>(
   async (dependencies, callerId, { watchId, alertId }) => {
     const { firestore, getCurrentTime } = dependencies;
     const watchRef = getWatchRef(firestore, watchId);
-    const notifications = await firestore.runTransaction(async transaction => {
-      const actor = await requireActiveGuardian(
-        transaction,
-        watchRef,
-        callerId,
-      );
-      const alertIds = await findAlertIdsToClose(
-        transaction,
-        watchRef,
-        alertId,
-      );
-      if (alertIds.length === 0) {
-        return [];
-      }
-      const currentTime = getCurrentTime();
-      for (const id of alertIds) {
-        transaction.update(getWatchCollection(watchRef, 'alerts').doc(id), {
-          acknowledgedBy: callerId,
-          acknowledgedByLabel: actor.relationship,
-          acknowledgedAt: Timestamp.fromMillis(currentTime),
-        });
-      }
-      recordAuditEvent(transaction, watchRef, {
-        type: 'sos_acknowledged',
-        actor,
-        createdAt: currentTime,
-      });
-      return alertIds.map(subjectId =>
-        enqueueNotification(
+    const notifications = await runIdempotentTransaction(
+      dependencies,
+      async transaction => {
+        const actor = await requireActiveGuardian(
           transaction,
           watchRef,
-          { kind: 'sos_acknowledged', subjectId },
-          currentTime,
-        ),
-      );
-    });
+          callerId,
+        );
+        const alertIds = await findAlertIdsToClose(
+          transaction,
+          watchRef,
+          alertId,
+        );
+        if (alertIds.length === 0) {
+          return [];
+        }
+        const currentTime = getCurrentTime();
+        for (const id of alertIds) {
+          transaction.update(getWatchCollection(watchRef, 'alerts').doc(id), {
+            acknowledgedBy: callerId,
+            acknowledgedByLabel: actor.relationship,
+            acknowledgedAt: Timestamp.fromMillis(currentTime),
+          });
+        }
+        recordAuditEvent(transaction, watchRef, {
+          type: 'sos_acknowledged',
+          actor,
+          createdAt: currentTime,
+        });
+        return alertIds.map(subjectId =>
+          enqueueNotification(
+            transaction,
+            watchRef,
+            { kind: 'sos_acknowledged', subjectId },
+            currentTime,
+          ),
+        );
+      },
+    );
     await dispatchNotifications(dependencies, watchRef, notifications);
   },
 );

@@ -13,6 +13,7 @@ import {
   getWatchRef,
   queryActiveGuardianships,
 } from '../runtime/references';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 
 /** Sends a marked test through the push and SMS path of an SOS. It raises no alert. */
 export const sendSosTest = createAuthenticatedHandler<'sendSosTest'>(
@@ -28,37 +29,40 @@ export const sendSosTest = createAuthenticatedHandler<'sendSosTest'>(
     );
     await consumeRateLimit(dependencies, 'sosTest', watchId);
 
-    const notification = await firestore.runTransaction(async transaction => {
-      const actor = await requireActiveGuardian(
-        transaction,
-        watchRef,
-        callerId,
-      );
-      const guardianships = await transaction.get(
-        queryActiveGuardianships(watchRef),
-      );
-      const currentTime = getCurrentTime();
-      transaction.create(sosTestRef, {
-        requestedBy: callerId,
-        guardianUserIds: listDocuments(guardianships).map(
-          ({ userId }) => userId,
-        ),
-        receivedByUserIds: [],
-        smsDeliveries: {},
-        createdAt: Timestamp.fromMillis(currentTime),
-      });
-      recordAuditEvent(transaction, watchRef, {
-        type: 'sos_test_sent',
-        actor,
-        createdAt: currentTime,
-      });
-      return enqueueNotification(
-        transaction,
-        watchRef,
-        { kind: 'sos_test', subjectId: sosTestRef.id },
-        currentTime,
-      );
-    });
+    const notification = await runIdempotentTransaction(
+      dependencies,
+      async transaction => {
+        const actor = await requireActiveGuardian(
+          transaction,
+          watchRef,
+          callerId,
+        );
+        const guardianships = await transaction.get(
+          queryActiveGuardianships(watchRef),
+        );
+        const currentTime = getCurrentTime();
+        transaction.create(sosTestRef, {
+          requestedBy: callerId,
+          guardianUserIds: listDocuments(guardianships).map(
+            ({ userId }) => userId,
+          ),
+          receivedByUserIds: [],
+          smsDeliveries: {},
+          createdAt: Timestamp.fromMillis(currentTime),
+        });
+        recordAuditEvent(transaction, watchRef, {
+          type: 'sos_test_sent',
+          actor,
+          createdAt: currentTime,
+        });
+        return enqueueNotification(
+          transaction,
+          watchRef,
+          { kind: 'sos_test', subjectId: sosTestRef.id },
+          currentTime,
+        );
+      },
+    );
     await dispatchNotifications(dependencies, watchRef, [notification]);
     return { sosTestId: sosTestRef.id };
   },

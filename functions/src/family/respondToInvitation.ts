@@ -5,13 +5,15 @@ import { createAuthenticatedHandler } from '../runtime/callable';
 import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { createFailure } from '../runtime/failure';
 import { getGuardianshipRef, getWatchRef } from '../runtime/references';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 import { addGuardian } from './addGuardian';
 
 export const respondToInvitation =
   createAuthenticatedHandler<'respondToInvitation'>(
     z.object({ watchId: documentIdSchema, isAccepted: z.boolean() }),
-    ({ firestore, getCurrentTime }, callerId, { watchId, isAccepted }) =>
-      firestore.runTransaction(async transaction => {
+    (dependencies, callerId, { watchId, isAccepted }) =>
+      runIdempotentTransaction(dependencies, async transaction => {
+        const { firestore, getCurrentTime } = dependencies;
         const watchRef = getWatchRef(firestore, watchId);
         const invitationRef = getGuardianshipRef(watchRef, callerId);
         const invitee = await requireUser(transaction, firestore, callerId);

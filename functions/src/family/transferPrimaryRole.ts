@@ -3,14 +3,16 @@ import { z } from 'zod';
 import { createAuthenticatedHandler } from '../runtime/callable';
 import { documentIdSchema } from '../runtime/documentIdSchemas';
 import { getGuardianshipRef, getWatchRef } from '../runtime/references';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 import { recordAuditEvent } from './auditLog';
 import { requirePrimaryGuardian } from './authorization';
 
 export const transferPrimaryRole =
   createAuthenticatedHandler<'transferPrimaryRole'>(
     z.object({ watchId: documentIdSchema, userId: documentIdSchema }),
-    ({ firestore, getCurrentTime }, callerId, { watchId, userId }) =>
-      firestore.runTransaction(async transaction => {
+    (dependencies, callerId, { watchId, userId }) =>
+      runIdempotentTransaction(dependencies, async transaction => {
+        const { firestore, getCurrentTime } = dependencies;
         const watchRef = getWatchRef(firestore, watchId);
         const caller = await requirePrimaryGuardian(
           transaction,

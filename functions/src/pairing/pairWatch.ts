@@ -7,6 +7,7 @@ import { consumeRateLimit } from '../rateLimit/consumeRateLimit';
 import { createAuthenticatedHandler } from '../runtime/callable';
 import { createFailure } from '../runtime/failure';
 import { getCollection } from '../runtime/references';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 import { pairWatchSchema } from './pairWatchSchema';
 import { buildPendingWatch } from './pendingWatch';
 import { readDevice, type CurrentWatch } from './readDevice';
@@ -42,7 +43,7 @@ export const pairWatch = createAuthenticatedHandler<'pairWatch'>(
     const claimRef = watches.doc();
     const claim = buildPendingWatch(request, callerId, getCurrentTime());
 
-    await firestore.runTransaction(async transaction => {
+    await runIdempotentTransaction(dependencies, async transaction => {
       await requireUser(transaction, firestore, callerId);
       const { device, currentWatch } = await readDevice(
         transaction,

@@ -3,6 +3,7 @@ import type { EpochMs } from '@pipit/domain/types/common';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Dependencies } from '../runtime/dependencies';
 import { createFailure } from '../runtime/failure';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 import { computeSha256 } from '../runtime/sha256';
 
 const RATE_LIMITS = {
@@ -33,16 +34,17 @@ function getRetryDelayMs(
 
 /** Counts one request for key, or throws rate_limited. A refused request is not counted. */
 export async function consumeRateLimit(
-  { firestore, getCurrentTime }: Dependencies,
+  dependencies: Dependencies,
   limitName: keyof typeof RATE_LIMITS,
   key: string,
 ): Promise<void> {
+  const { firestore, getCurrentTime } = dependencies;
   const { perHour, perDay } = RATE_LIMITS[limitName];
   const counterRef = firestore
     .collection('rateLimits')
     .doc(computeSha256(`${limitName}:${key}`));
 
-  await firestore.runTransaction(async transaction => {
+  await runIdempotentTransaction(dependencies, async transaction => {
     const counter = await transaction.get(counterRef);
     const requestTimes: EpochMs[] = counter.get('requestTimes') ?? [];
     const currentTime = getCurrentTime();

@@ -27,6 +27,7 @@ const EXPIRING_COLLECTIONS = [
   'verificationCodes',
   'voiceClipTokens',
   'rateLimits',
+  'transactionReceipts',
 ];
 
 /** The precondition keeps a code or counter that was renewed after the query. */

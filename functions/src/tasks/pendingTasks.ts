@@ -9,6 +9,7 @@ import {
 import type { Dependencies } from '../runtime/dependencies';
 import { forEachDocument } from '../runtime/forEachDocument';
 import { logFailure } from '../runtime/logFailure';
+import { runIdempotentTransaction } from '../runtime/runIdempotentTransaction';
 import { executeTask, type Task } from './task';
 
 /** An address that the SMTP server refuses permanently is not retried forever. */
@@ -44,14 +45,17 @@ export async function runTransactionWithTasks(
 ): Promise<void> {
   const { firestore, getCurrentTime } = dependencies;
   const createdAt = Timestamp.fromMillis(getCurrentTime());
-  const storedTasks = await firestore.runTransaction(async transaction => {
-    const tasks = await updateDocuments(transaction);
-    return tasks.map(task => {
-      const taskRef = getTaskCollection(firestore).doc();
-      transaction.create(taskRef, { ...task, createdAt });
-      return { taskRef, task };
-    });
-  });
+  const storedTasks = await runIdempotentTransaction(
+    dependencies,
+    async transaction => {
+      const tasks = await updateDocuments(transaction);
+      return tasks.map(task => {
+        const taskRef = getTaskCollection(firestore).doc();
+        transaction.create(taskRef, { ...task, createdAt });
+        return { taskRef, task };
+      });
+    },
+  );
   await Promise.all(
     storedTasks.map(({ taskRef, task }) =>
       completeTask(dependencies, taskRef, task).catch(error =>

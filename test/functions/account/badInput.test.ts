@@ -29,10 +29,12 @@ function createRequestArbitrary(validRequest: object) {
   );
 }
 
-/** Omits rateLimits, which count refused requests by design. */
+/** Omits the rate limiter's writes, which count refused requests by design. */
 async function readDocuments() {
   const documents = Object.entries(await readDatabase(dependencies));
-  return documents.filter(([path]) => !path.startsWith('rateLimits/'));
+  return documents.filter(
+    ([path]) => !/^(rateLimits|transactionReceipts)\//.test(path),
+  );
 }
 
 it.each(Object.keys(handlers) as AccountCallableName[])(

@@ -40,21 +40,21 @@ it.each([
   expect(await listPaths()).toEqual([`${path}/kept`]);
 });
 
-it.each(['verificationCodes', 'voiceClipTokens', 'rateLimits'])(
-  'deletes only the expired %s',
-  async path => {
-    await firestore
-      .doc(`${path}/kept`)
-      .set({ expiresAt: getTimestampAtAge(-1) });
-    await firestore
-      .doc(`${path}/expired`)
-      .set({ expiresAt: getTimestampAtAge(0) });
+it.each([
+  'verificationCodes',
+  'voiceClipTokens',
+  'rateLimits',
+  'transactionReceipts',
+])('deletes only the expired %s', async path => {
+  await firestore.doc(`${path}/kept`).set({ expiresAt: getTimestampAtAge(-1) });
+  await firestore
+    .doc(`${path}/expired`)
+    .set({ expiresAt: getTimestampAtAge(0) });
 
-    await purgeHistory(dependencies);
+  await purgeHistory(dependencies);
 
-    expect(await listPaths()).toEqual([`${path}/kept`]);
-  },
-);
+  expect(await listPaths()).toEqual([`${path}/kept`]);
+});
 
 it('deletes only the expired fixes of the bucket that contains the cutoff', async () => {
   const keptFix = buildFix(RETENTION_MS);

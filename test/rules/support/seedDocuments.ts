@@ -76,6 +76,7 @@ export const SEED_DOCUMENTS: Record<string, object> = {
   'devices/1': { watchId: 'mia' },
   'verificationCodes/1': { attemptCount: 0 },
   'rateLimits/1': { requestTimes: [] },
+  'transactionReceipts/1': {},
   'voiceClipTokens/1': { userId: 'co' },
   'pendingTasks/1': { userId: 'co' },
 };
