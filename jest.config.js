@@ -10,6 +10,7 @@ function createNodeProject(name) {
     setupFiles: [ENVIRONMENT_SETUP_PATH],
     testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
     modulePathIgnorePatterns: ['<rootDir>/build/'],
+    transform: { '\\.[jt]sx?$': '@swc/jest' },
     transformIgnorePatterns: ['node_modules/(?!uuid)'],
   };
 }

@@ -7,6 +7,7 @@ import {
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { createBackend } from '../../src/services/backend';
+import { closeFirestore } from '../closeFirestore';
 import { connectToEmulators, getFirebaseOptions } from '../connectToEmulators';
 import {
   DEV_ENVIRONMENT,
@@ -50,7 +51,8 @@ export function startPhone(rootElement: HTMLElement): void {
   if (panelElement) {
     createRoot(panelElement).render(<Panel onSignIn={signIn} />);
   }
-  createRoot(rootElement).render(
+  const root = createRoot(rootElement);
+  root.render(
     <>
       <App backend={backend} adapters={createPreviewAdapters(backend)} />
       <SystemOverlay />
@@ -66,5 +68,9 @@ export function startPhone(rootElement: HTMLElement): void {
     getState: getPhoneState,
     updateSettings: updatePhoneSettings,
     signIn,
+    stopApp() {
+      root.unmount();
+      return closeFirestore(backend);
+    },
   };
 }

@@ -1,13 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { LOOPBACK_HOST, type Environment } from '../../dev/environments';
 import indexFile from '../../firestore.indexes.json';
-import { WORKER_ENVIRONMENTS } from './environments';
+import { getHandlerProjectId, WORKER_ENVIRONMENTS } from './environments';
 import {
   findExemptedFields,
   findMissingIndexes,
   type Index,
 } from './missingIndexes';
-import { readProjectIds } from './projectRegistry';
 
 interface IndexUsage {
   reports?: { index: Omit<Index, 'collectionGroup'> & { name: string } }[];
@@ -47,7 +46,7 @@ function readShippedSources() {
 export async function checkIndexes() {
   const usedIndexes = await Promise.all(
     WORKER_ENVIRONMENTS.flatMap(environment =>
-      [environment.projectId, ...readProjectIds()].map(projectId =>
+      [environment.projectId, getHandlerProjectId(environment)].map(projectId =>
         fetchUsedIndexes(environment, projectId),
       ),
     ),

@@ -21,3 +21,8 @@ export const WORKER_ENVIRONMENTS: Environment[] = [
 
 export const WORKER_ENVIRONMENT =
   WORKER_ENVIRONMENTS[Number(process.env.JEST_WORKER_ID) - 1];
+
+/** Returns the project of the tests that call handlers directly. No trigger fires in it. */
+export function getHandlerProjectId({ projectId }: Environment) {
+  return `${projectId}-handlers`;
+}

@@ -12,9 +12,10 @@ import {
   signInWithCustomToken,
   signOut,
 } from 'firebase/auth';
-import { disableNetwork, terminate } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { persistStore } from 'redux-persist';
+import { closeFirestore } from '../../dev/closeFirestore';
 import {
   connectToEmulators,
   getFirebaseOptions,
@@ -53,10 +54,10 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
-  for (const { auth, firestore } of backends.splice(0)) {
-    await signOut(auth);
-    await terminate(firestore);
-    await deleteApp(firestore.app);
+  for (const backend of backends.splice(0)) {
+    await closeFirestore(backend);
+    await signOut(backend.auth);
+    await deleteApp(backend.firestore.app);
   }
   await flushOfflineCopies();
   await AsyncStorage.clear();

@@ -7,7 +7,6 @@ import { startMailServer } from '../../dev/mail/startMailServer';
 import { runScript } from '../../scripts/runScript';
 import { checkIndexes } from './checkIndexes';
 import { WORKER_ENVIRONMENTS } from './environments';
-import { resetProjectIds } from './projectRegistry';
 
 async function startServers(environment: Environment) {
   const servers = await Promise.all([
@@ -27,7 +26,6 @@ async function runJestWithServers(
     await Promise.all(WORKER_ENVIRONMENTS.map(startServers))
   ).flat();
   try {
-    resetProjectIds();
     const jest = spawn('jest', jestArguments, {
       stdio: 'inherit',
       signal,

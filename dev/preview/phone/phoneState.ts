@@ -47,6 +47,8 @@ declare global {
       getState(): PhoneState;
       updateSettings(changes: Partial<PhoneSettings>): void;
       signIn(customToken: string): Promise<void>;
+      /** Unmounts the app and removes its listeners from the emulator. */
+      stopApp(): Promise<void>;
     };
   }
 }

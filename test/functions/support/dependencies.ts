@@ -1,9 +1,12 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
+
 import { clearFirestore } from '../../support/clearFirestore';
-import { registerProjectId } from '../../support/projectRegistry';
+import {
+  getHandlerProjectId,
+  WORKER_ENVIRONMENT,
+} from '../../support/environments';
 import {
   createRecordingMailer,
   createRecordingPushSender,
@@ -15,13 +18,11 @@ export const START_TIME = Date.parse('2027-01-11T16:00:00Z');
 export type TestDependencies = ReturnType<typeof setUpDependencies>;
 
 /**
- * Call once at the top of a test file. The file gets an emulator project of
- * its own, in which no trigger fires. Each test starts at START_TIME with an
+ * Call once at the top of a test file. Each test starts at START_TIME with an
  * empty Firestore and new recording fakes.
  */
 export function setUpDependencies() {
-  const projectId = `demo-${randomUUID().slice(0, 8)}`;
-  registerProjectId(projectId);
+  const projectId = getHandlerProjectId(WORKER_ENVIRONMENT);
   const app = initializeApp({ projectId }, projectId);
   let currentTime = START_TIME;
   const dependencies = {

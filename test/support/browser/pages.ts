@@ -11,7 +11,7 @@ import { findExecutable } from '../../../dev/prerequisites';
 import { LOOPBACK_HOST } from '../../../dev/environments';
 import { WORKER_ENVIRONMENT } from '../environments';
 import { DEFAULT_TIMEOUT_MS } from '../fixtures/waitUntil';
-import { trackFirestoreChannels } from './firestoreChannels';
+
 import { getProblems, recordConsoleProblems } from './pageProblems';
 
 const FAILURE_DIRECTORY = 'build/failures';
@@ -20,11 +20,7 @@ const FAILURE_DIRECTORY = 'build/failures';
 declare const hasTestFailed: boolean;
 
 let browser: Browser | undefined;
-const openPages: {
-  page: Page;
-  server: Server;
-  terminateChannels: () => Promise<unknown>;
-}[] = [];
+const openPages: { page: Page; server: Server }[] = [];
 
 function launchChromium() {
   const executablePath =
@@ -41,6 +37,8 @@ function launchChromium() {
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
       '--no-proxy-server',
       '--disable-gpu',
+      // Otherwise each context starts a renderer process for an address bar that is never shown.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
     ],
   });
 }
@@ -67,11 +65,7 @@ export async function openPage(server: Server, options: BrowserContextOptions) {
   }, WORKER_ENVIRONMENT);
   page.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
   recordConsoleProblems(page);
-  openPages.push({
-    page,
-    server,
-    terminateChannels: trackFirestoreChannels(page),
-  });
+  openPages.push({ page, server });
   return page;
 }
 
@@ -82,19 +76,20 @@ beforeAll(async () => {
 afterEach(async () => {
   const problems = openPages.flatMap(({ page }) => getProblems(page));
   await Promise.all(
-    openPages
-      .splice(0)
-      .map(async ({ page, server, terminateChannels }, pageIndex) => {
-        try {
-          if (hasTestFailed || problems.length > 0) {
-            await saveFailureFiles(page, pageIndex);
-          }
-        } finally {
-          await page.close();
-          await terminateChannels();
-          server.close();
+    openPages.splice(0).map(async ({ page, server }, pageIndex) => {
+      try {
+        if (hasTestFailed || problems.length > 0) {
+          await saveFailureFiles(page, pageIndex);
         }
-      }),
+        await page.evaluate(() =>
+          (window.frames[0] ?? window).previewPhone.stopApp(),
+        );
+      } finally {
+        await page.close();
+
+        server.close();
+      }
+    }),
   );
   if (problems.length > 0) {
     throw new Error(`The page reported problems:\n${problems.join('\n')}`);
