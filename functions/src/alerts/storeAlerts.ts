@@ -44,7 +44,8 @@ function buildAlert(
     geofence ?? (fix && findContainingGeofence(geofences, fix));
   return {
     type,
-    occurredAt: Timestamp.fromMillis(occurredAt),
+    // The watch's clock can be ahead.
+    occurredAt: Timestamp.fromMillis(Math.min(occurredAt, currentTime)),
     createdAt: Timestamp.fromMillis(currentTime),
     isDelayed: currentTime - occurredAt > DELAY_THRESHOLD_MS,
     lat: fix?.lat ?? null,

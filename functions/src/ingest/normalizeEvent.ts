@@ -11,6 +11,7 @@ type StatusEvent = z.output<typeof statusEventSchema>;
 export interface WatchEvent {
   id: string;
   type: SosEvent['type'] | StatusEvent['type'];
+  /** On the watch's clock, like the recordedAt of a fix. */
   occurredAt: EpochMs;
   /**
    * Set for an SOS with neither a UUID nor a plausible occurredAt. Its id differs
@@ -19,21 +20,14 @@ export interface WatchEvent {
   contentHash?: string;
 }
 
-function normalizeTimedEvent(
-  { id, type, occurredAt }: WatchEvent,
-  currentTime: EpochMs,
-): WatchEvent {
-  return {
-    id: normalizeItemId(id, type, occurredAt),
-    type,
-    occurredAt: Math.min(occurredAt, currentTime),
-  };
+function normalizeTimedEvent({ id, type, occurredAt }: WatchEvent): WatchEvent {
+  return { id: normalizeItemId(id, type, occurredAt), type, occurredAt };
 }
 
 function normalizeSosEvent(event: SosEvent, currentTime: EpochMs): WatchEvent {
   const occurredAt = timeSchema.safeParse(event.occurredAt).data;
   if (occurredAt && !findTimeError('occurredAt', occurredAt, currentTime)) {
-    return normalizeTimedEvent({ ...event, occurredAt }, currentTime);
+    return normalizeTimedEvent({ ...event, occurredAt });
   }
   if (isUniqueId(event.id)) {
     return { ...event, occurredAt: currentTime };
@@ -47,12 +41,12 @@ function normalizeSosEvent(event: SosEvent, currentTime: EpochMs): WatchEvent {
   };
 }
 
-/** Returns the event with a valid document id and with occurredAt <= currentTime. */
+/** Returns the event with a valid document id and a plausible occurredAt. */
 export function normalizeEvent(
   event: SosEvent | StatusEvent,
   currentTime: EpochMs,
 ): WatchEvent {
   return event.type === 'sos'
     ? normalizeSosEvent(event, currentTime)
-    : normalizeTimedEvent(event, currentTime);
+    : normalizeTimedEvent(event);
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@pipit/domain/limits';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
-import { buildEvent } from '../support/reportItems';
+import { buildEvent, buildFix } from '../support/reportItems';
 import { setUpWatch } from '../support/watchHarness';
 
 const dependencies = setUpDependencies();
@@ -138,5 +138,37 @@ describe('report_timeout', () => {
       { reason: 'report_timeout' },
       { reason: 'report_timeout' },
     ]);
+  });
+});
+
+describe('a watch whose clock is 2 minutes ahead', () => {
+  const watchTime = START_TIME + 2 * MINUTE_MS;
+
+  function sendEventWithFix(type: string) {
+    return watch.sendReport({
+      events: [buildEvent(type, watchTime)],
+      fixes: [buildFix(watchTime, { lat: 44.06 })],
+    });
+  }
+
+  it('is offline after power_off', async () => {
+    await sendEventWithFix('power_off');
+
+    expect(await watch.readWatch()).toMatchObject({ online: false });
+  });
+
+  it('gets an alert at the fix that was sent with the event', async () => {
+    await watch.sendFix({ lat: 44.05 });
+
+    await sendEventWithFix('sos');
+
+    expect(await watch.readAlerts()).toMatchObject([{ lat: 44.06 }]);
+  });
+
+  it('gets an alert at the server time', async () => {
+    await sendEventWithFix('sos');
+
+    const [{ occurredAt }] = await watch.readAlerts();
+    expect(occurredAt.toMillis()).toBe(START_TIME);
   });
 });
