@@ -18,8 +18,8 @@ import {
 import { getDeliveryRef, getDeliveryReportRef } from './outbox';
 import { sendDelivery } from './sendDelivery';
 
-const SEND_TIMEOUT_MS = 10 * SECOND_MS;
-/** Exceeds SEND_TIMEOUT_MS, so that a retry never overlaps the previous attempt. */
+const SEND_TIMEOUT_MS = 25 * SECOND_MS;
+/** Exceeds SEND_TIMEOUT_MS, so that a retry starts only after the previous attempt has timed out. */
 const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 /** About one day at MAX_RETRY_DELAY_MS. */
@@ -59,25 +59,13 @@ async function recordSmsOutcome(
   await attemptWrite(getDeliveryReportRef(watchRef, delivery).update(update));
 }
 
-/** Sends a delivery whose retry is already scheduled, and deletes it unless that retry is needed. */
-export async function attemptDelivery(
-  dependencies: Dependencies,
+/** Deletes the delivery unless its scheduled retry is needed. */
+async function recordOutcome(
   watchRef: WatchRef,
   delivery: Delivery,
-  context: NotificationContext,
+  outcome: Outcome,
 ): Promise<void> {
   const { kind, channel, attemptCount } = delivery;
-  const outcome: Outcome = await runWithTimeout(
-    sendDelivery(dependencies, watchRef.id, delivery, context),
-    SEND_TIMEOUT_MS,
-  ).catch(error => {
-    logFailure('A delivery attempt failed', error, {
-      watchId: watchRef.id,
-      kind,
-      channel,
-    });
-    return 'failed';
-  });
   if (channel === 'sms') {
     await recordSmsOutcome(watchRef, delivery, outcome);
   }
@@ -85,6 +73,34 @@ export async function attemptDelivery(
   const isRetryable = kind !== 'sos_test' && attemptCount < MAX_ATTEMPTS;
   if (outcome !== 'failed' || !isRetryable) {
     await getDeliveryRef(watchRef, delivery).delete();
+  }
+}
+
+/** Sends a delivery whose retry is already scheduled. */
+export async function attemptDelivery(
+  dependencies: Dependencies,
+  watchRef: WatchRef,
+  delivery: Delivery,
+  context: NotificationContext,
+): Promise<void> {
+  const { kind, channel } = delivery;
+  const sending = sendDelivery(dependencies, watchRef.id, delivery, context);
+  const outcome: Outcome = await runWithTimeout(sending, SEND_TIMEOUT_MS).catch(
+    error => {
+      logFailure('A delivery attempt failed', error, {
+        watchId: watchRef.id,
+        kind,
+        channel,
+      });
+      return 'failed';
+    },
+  );
+  await recordOutcome(watchRef, delivery, outcome);
+  if (outcome === 'failed') {
+    // The timeout does not cancel the send. If it still succeeds, retries would repeat the message.
+    sending
+      .then(lateOutcome => recordOutcome(watchRef, delivery, lateOutcome))
+      .catch(() => {});
   }
 }
 

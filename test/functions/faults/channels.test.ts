@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
 import { EventEmitter, once } from 'node:events';
+import { waitUntil } from '../../support/fixtures/waitUntil';
 import { captureLogs } from '../support/captureLogs';
 import { setUpDependencies } from '../support/dependencies';
 import { INSIDE } from '../support/reportItems';
@@ -7,6 +8,8 @@ import { ALEX_PHONE, SAM_PHONE, setUpWatch } from '../support/watchHarness';
 
 const dependencies = setUpDependencies();
 const watch = setUpWatch(dependencies);
+
+const SEND_TIMEOUT_MS = 25 * SECOND_MS;
 
 it.each([
   ['mailer', 'pushSender'],
@@ -87,3 +90,27 @@ it.each([
     expect(dependencies.mailer.smsMessages[1].text).toContain(expectedQuery);
   },
 );
+
+it('ends the retries of an SMS that is accepted after its timeout', async () => {
+  captureLogs();
+  await watch.sendReport({ batteryPct: 10 });
+  const gateway = new EventEmitter();
+  const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
+  dependencies.mailer.beforeSend = async () => {
+    setImmediate(() =>
+      setTimeoutSpy.mock.calls
+        .filter(([, delayMs]) => delayMs === SEND_TIMEOUT_MS)
+        .forEach(([expireTimer]) => expireTimer()),
+    );
+    await once(gateway, 'accepted');
+  };
+  await watch.processDeadlinesAfter(MINUTE_MS);
+  expect(await watch.readCollection('deliveries')).toHaveLength(2);
+
+  gateway.emit('accepted');
+
+  await waitUntil(
+    async () => (await watch.readCollection('deliveries')).length === 0,
+  );
+  expect(watch.listSmsRecipients()).toEqual([SAM_PHONE, ALEX_PHONE]);
+});
