@@ -3,6 +3,7 @@ import {
   type HttpsFunction,
   type HttpsOptions,
 } from 'firebase-functions/https';
+import { buffer } from 'node:stream/consumers';
 import type { Dependencies, DependencyProvider } from '../runtime/dependencies';
 import { logFailure } from '../runtime/logFailure';
 import {
@@ -16,7 +17,7 @@ export interface WatchRequest {
   authorization?: string;
   query: unknown;
   rawBody?: Buffer;
-  /** Aborted when the connection closes. */
+  /** Aborted when the platform closes the connection, which may be long after the watch has. */
   signal?: AbortSignal;
 }
 
@@ -70,7 +71,8 @@ export function createWatchEndpointFunction(
       method: request.method,
       authorization: request.headers.authorization,
       query: request.query,
-      rawBody: request.rawBody,
+      // The framework reads the body only if the request has a Content-Type.
+      rawBody: request.rawBody ?? (await buffer(request)),
       signal: connection.signal,
     });
     if (status === 401) {
