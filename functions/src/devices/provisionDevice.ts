@@ -2,7 +2,7 @@ import { parseImei } from '@pipit/domain/input/imei';
 import { formatPairingUri } from '@pipit/domain/pairingUri';
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/references';
-import { hasGrpcStatus } from '../runtime/writeConflicts';
+import { attemptWrite, hasGrpcStatus } from '../runtime/writeConflicts';
 import { createDeviceSecret, hashDeviceSecret } from './deviceSecret';
 import { createPairingToken } from './pairingToken';
 
@@ -13,16 +13,20 @@ interface ProvisionedDevice {
   pairingUri: string;
 }
 
+function requireImei(imeiInput: string): string {
+  const parsedImei = parseImei(imeiInput);
+  if (!parsedImei.isValid) {
+    throw new Error(`imei must be 15 digits, received "${imeiInput}"`);
+  }
+  return parsedImei.value;
+}
+
 /** Registers a watch. Rejects when imeiInput is malformed or already registered. */
 export async function provisionDevice(
   firestore: Firestore,
   imeiInput: string,
 ): Promise<ProvisionedDevice> {
-  const parsedImei = parseImei(imeiInput);
-  if (!parsedImei.isValid) {
-    throw new Error(`imei must be 15 digits, received "${imeiInput}"`);
-  }
-  const imei = parsedImei.value;
+  const imei = requireImei(imeiInput);
   const deviceSecret = createDeviceSecret();
   const pairingToken = createPairingToken();
   try {
@@ -43,4 +47,22 @@ export async function provisionDevice(
     deviceSecret,
     pairingUri: formatPairingUri({ imei, pairingToken }),
   };
+}
+
+/** Replaces a registered watch's secret, and keeps its binding. */
+export async function rotateDeviceSecret(
+  firestore: Firestore,
+  imeiInput: string,
+): Promise<Omit<ProvisionedDevice, 'pairingUri'>> {
+  const imei = requireImei(imeiInput);
+  const deviceSecret = createDeviceSecret();
+  const isUpdated = await attemptWrite(
+    getCollection(firestore, 'devices')
+      .doc(imei)
+      .update({ secretHash: hashDeviceSecret(deviceSecret) }),
+  );
+  if (!isUpdated) {
+    throw new Error(`imei ${imei} is not registered`);
+  }
+  return { imei, deviceSecret };
 }
