@@ -48,13 +48,32 @@ function clusterFixes(fixes: readonly LocationFix[]): LocationFix[][] {
   return clusters;
 }
 
+/** A cluster that starts on the approach to a place ends at a small drift, which would split one stay in two. */
+function joinAdjacentStops(points: readonly TrackPoint[]): TrackPoint[] {
+  const joinedPoints: TrackPoint[] = [];
+  for (const point of points) {
+    const previous = joinedPoints.at(-1);
+    if (
+      previous?.isStop &&
+      point.isStop &&
+      getDistanceM(previous, point) <= STOP_RADIUS_M
+    ) {
+      previous.endTime = point.endTime;
+    } else {
+      joinedPoints.push(point);
+    }
+  }
+  return joinedPoints;
+}
+
 /** Returns one point per stop and one per other fix. fixes must be sorted by recordedAt. */
 export function collapseStops(fixes: readonly LocationFix[]): TrackPoint[] {
-  return clusterFixes(fixes).flatMap(cluster => {
+  const points = clusterFixes(fixes).flatMap(cluster => {
     const durationMs =
       cluster[cluster.length - 1].recordedAt - cluster[0].recordedAt;
     return durationMs >= MIN_STOP_DURATION_MS
       ? mergeFixes(cluster)
       : cluster.map(fix => mergeFixes([fix]));
   });
+  return joinAdjacentStops(points);
 }

@@ -79,6 +79,18 @@ describe('stops', () => {
     expect(buildTrack(driftingFixes).distanceM).toBe(0);
   });
 
+  it('keeps one stop when a drift is over 50 m from the last fix of the approach', () => {
+    const { points } = buildTrack([
+      buildFixAt(0, 0),
+      ...buildFixSeries(1, 30, () => 45),
+      ...buildFixSeries(31, 60, () => 55),
+    ]);
+
+    expect(points).toMatchObject([
+      { isStop: true, startTime: getTime(0), endTime: getTime(60) },
+    ]);
+  });
+
   it('centers a stop on the antimeridian between its fixes', () => {
     const { points } = buildTrack([
       buildFixAt(0, 0, { lng: 179.9997 }),
