@@ -11,8 +11,8 @@ export interface MapPadding {
 
 export interface MapViewProps {
   /**
-   * Fitted inside padding on mount, when the object's identity changes and
-   * when padding changes. In between, the user pans and zooms freely.
+   * Fitted inside padding on mount and when the object's identity changes. Until
+   * the user pans, it is also fitted when padding or the map's size changes.
    */
   region: Region;
   /** The edges that headers and sheets cover, in points. */

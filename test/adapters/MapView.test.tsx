@@ -93,6 +93,24 @@ it('keeps the viewport when it renders with equal padding', () => {
   expect(collectFitCalls()).toHaveLength(1);
 });
 
+it('keeps a panned viewport when its height changes', () => {
+  renderReadyMap();
+  emitNativeEvent(MAP, 'onPanDrag');
+
+  layOutMap(700);
+
+  expect(collectFitCalls()).toHaveLength(1);
+});
+
+it('fits a new region after a pan', () => {
+  renderReadyMap();
+  emitNativeEvent(MAP, 'onPanDrag');
+
+  screen.rerender(createMap({ region: { ...REGION } }));
+
+  expect(collectFitCalls()).toHaveLength(2);
+});
+
 it('fits the region again when the native map is recreated', () => {
   renderReadyMap();
 

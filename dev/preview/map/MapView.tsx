@@ -1,3 +1,4 @@
+import type { Region } from '@pipit/domain/geo';
 import type { LeafletEventHandlerFnMap } from 'leaflet';
 import {
   useEffect,
@@ -31,6 +32,7 @@ export function MapView({
 }: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const hasFittedRef = useRef(false);
+  const pannedRegionRef = useRef<Region>(null);
   const map = useLeafletMap(containerRef);
   const palette = MAP_PALETTES[colorScheme];
   const padding = useMemo(
@@ -42,9 +44,14 @@ export function MapView({
     if (!map) {
       return;
     }
-    fitRegion(map, region, padding, isInteractive && hasFittedRef.current);
+    const fitUnlessPanned = (isAnimated: boolean): void => {
+      if (pannedRegionRef.current !== region) {
+        fitRegion(map, region, padding, isAnimated);
+      }
+    };
+    fitUnlessPanned(isInteractive && hasFittedRef.current);
     hasFittedRef.current = true;
-    const refitRegion = (): void => fitRegion(map, region, padding, false);
+    const refitRegion = (): void => fitUnlessPanned(false);
     map.on('resize', refitRegion);
     return () => {
       map.off('resize', refitRegion);
@@ -57,7 +64,10 @@ export function MapView({
     }
     const handlers: LeafletEventHandlerFnMap = {
       click: ({ latlng }) => onPress?.(wrapCoordinate(latlng)),
-      dragstart: () => onPanStart?.(),
+      dragstart() {
+        pannedRegionRef.current = region;
+        onPanStart?.();
+      },
       moveend: () =>
         onVisibleSpanChange?.(
           map.getBounds().getEast() - map.getBounds().getWest(),
@@ -67,7 +77,7 @@ export function MapView({
     return () => {
       map.off(handlers);
     };
-  }, [map, onPress, onPanStart, onVisibleSpanChange]);
+  }, [map, region, onPress, onPanStart, onVisibleSpanChange]);
 
   return (
     <div

@@ -1,3 +1,4 @@
+import type { Region } from '@pipit/domain/geo';
 import {
   Fragment,
   useEffect,
@@ -28,6 +29,7 @@ export function MapView({
   const mapRef = useRef<NativeMapView>(null);
   const hasFittedRef = useRef(false);
   const isPanningRef = useRef(false);
+  const pannedRegionRef = useRef<Region>(null);
   // Android emits onMapReady again when a hidden screen returns, after restoring
   // the camera from before it was hidden and each shape from its initial props.
   const [readyCount, setReadyCount] = useState(0);
@@ -36,6 +38,9 @@ export function MapView({
   const { top, right, bottom, left } = padding;
 
   useEffect(() => {
+    if (pannedRegionRef.current === region) {
+      return;
+    }
     // Google Maps throws when it fits bounds into a viewport without an area.
     if (readyCount === 0 || height <= top + bottom) {
       return;
@@ -63,6 +68,7 @@ export function MapView({
   function handlePanDrag(): void {
     if (!isPanningRef.current) {
       isPanningRef.current = true;
+      pannedRegionRef.current = region;
       onPanStart?.();
     }
   }
