@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useAlertSync } from './hooks/alerts/useAlertSync';
 import { useMessageSync } from './hooks/messages/useMessageSync';
 import { useAccountSync } from './hooks/sync/useAccountSync';
+import { useConnectionSync } from './hooks/sync/useConnectionSync';
 import { useDeviceSync } from './hooks/sync/useDeviceSync';
 import { usePushSync } from './hooks/sync/usePushSync';
 import { useWatchSync } from './hooks/sync/useWatchSync';
@@ -17,6 +18,7 @@ export function SessionSync(): ReactNode {
 
 function AccountSync(): ReactNode {
   useAccountSync();
+  useConnectionSync();
   usePushSync();
   return useWatchIds().map(watchId => (
     <WatchSync key={watchId} watchId={watchId} />

@@ -9,6 +9,12 @@ export function getGeofenceCenter(geofence: Circle): Coordinate {
   return { lat: geofence.centerLat, lng: geofence.centerLng };
 }
 
+export function filterEnabledGeofences<Item extends { enabled: boolean }>(
+  geofences: readonly Item[],
+): Item[] {
+  return geofences.filter(({ enabled }) => enabled);
+}
+
 /** Returns unknown when accuracyM > radiusM / 2. */
 export function getInsideState(
   geofence: Circle,

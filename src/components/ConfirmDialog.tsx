@@ -17,7 +17,7 @@ export function ConfirmDialog(props: ConfirmationProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay onClose={props.onCancel}>
+    <Overlay isPending={props.isPending} onClose={props.onCancel}>
       <View
         style={[
           styles.container,

@@ -36,19 +36,12 @@ export function FormSheet({
     <FieldError message={errorMessage} />
   );
 
-  function requestClose(): void {
-    if (isPending) {
-      return;
-    }
-    if (hasChanges) {
-      setStep('discard');
-    } else {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet canSwipeToClose={!hasChanges && !isPending} onClose={requestClose}>
+    <Sheet
+      canSwipeToClose={!hasChanges}
+      isPending={isPending}
+      onClose={hasChanges ? () => setStep('discard') : onClose}
+    >
       {step === 'form' && (
         <>
           <View style={styles.row}>

@@ -14,6 +14,8 @@ import { ToastHost } from './ToastHost';
 interface OverlayProps {
   /** Called on a press outside the content and on Android's back button. */
   onClose: () => void;
+  /** While a request is pending, closing would look like cancelling it, so onClose is not called. */
+  isPending?: boolean;
   children: ReactNode;
 }
 
@@ -21,27 +23,38 @@ interface OverlayProps {
  * The modal layer of dialogs and sheets. It is hidden while its screen is not
  * focused, so that it never covers an SOS.
  */
-export function Overlay({ onClose, children }: OverlayProps): ReactNode {
+export function Overlay({
+  onClose,
+  isPending = false,
+  children,
+}: OverlayProps): ReactNode {
   const styles = useStyles();
+
+  function requestClose(): void {
+    if (!isPending) {
+      onClose();
+    }
+  }
+
   return (
     <Modal
       visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <FadeInView style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardAvoidingView
         behavior="padding"
         style={styles.fill}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
       >
         <GestureHandlerRootView style={styles.fill}>
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={() => onClose()}
+            onPress={requestClose}
             style={StyleSheet.absoluteFill}
           />
           {children}

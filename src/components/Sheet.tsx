@@ -12,6 +12,8 @@ const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 interface SheetProps {
   title?: string;
   canSwipeToClose?: boolean;
+  /** The sheet cannot be closed while a request is pending. */
+  isPending?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -20,19 +22,20 @@ interface SheetProps {
 export function Sheet({
   title,
   canSwipeToClose = true,
+  isPending = false,
   onClose,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay onClose={onClose}>
+    <Overlay isPending={isPending} onClose={onClose}>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={ANIMATION_CONFIG}
-        enablePanDownToClose={canSwipeToClose}
+        enablePanDownToClose={canSwipeToClose && !isPending}
         topInset={insets.top}
         backgroundComponent={null}
         handleComponent={SheetHandle}

@@ -2,6 +2,7 @@ import {
   getAlertPosition,
   type AlertPosition,
 } from '@pipit/domain/alertPosition';
+import { filterEnabledGeofences } from '@pipit/domain/geofence';
 import {
   LIVE_TRACKING_DURATION_MS,
   MINUTE_MS,
@@ -12,10 +13,11 @@ import type { EpochMs } from '@pipit/domain/types/common';
 import type { LocationFix } from '@pipit/domain/types/fix';
 import type { Geofence } from '@pipit/domain/types/geofence';
 import type { Watch } from '@pipit/domain/types/watch';
+import { isFixCoarse } from '@pipit/domain/watchStatus';
 import { formatFixQuality } from './position';
 import { capitalizeText, joinPhrases } from './text';
 import { formatAge, formatTimeWithDay } from './time';
-import { describePosition, isFixCoarse } from './watchStatus';
+import { describePosition } from './watchStatus';
 
 /** During live tracking, the watch reports a fix every 10 s. */
 const MAX_LIVE_FIX_AGE_MS = MINUTE_MS;
@@ -64,7 +66,7 @@ function formatHeadline(
 ): string {
   const description = describePosition(
     position,
-    geofences.filter(({ enabled }) => enabled),
+    filterEnabledGeofences(geofences),
   );
   if (!isCurrent) {
     return description ? `Last seen ${description}` : 'Last known position';

@@ -1,5 +1,5 @@
 import timeZones from '../assets/timeZones.json';
-import { splitSearchWords } from '../platform/searchText';
+import { containsPrefixes, splitSearchWords } from '../platform/searchText';
 import { formatTimeZoneCity, getTimeZoneNames } from './timeZone';
 
 export interface TimeZoneOption {
@@ -49,6 +49,6 @@ export function filterTimeZoneOptions(
 ): TimeZoneOption[] {
   const prefixes = splitSearchWords(query);
   return options.filter(({ searchWords }) =>
-    prefixes.every(prefix => searchWords.some(word => word.startsWith(prefix))),
+    containsPrefixes(searchWords, prefixes),
   );
 }

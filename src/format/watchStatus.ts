@@ -1,23 +1,22 @@
 import { getDistanceM } from '@pipit/domain/geo';
 import {
+  filterEnabledGeofences,
   findContainingGeofence,
   getGeofenceCenter,
   type MeasuredPosition,
 } from '@pipit/domain/geofence';
-import {
-  MAX_TRACK_ACCURACY_M,
-  MINUTE_MS,
-  OFFLINE_TIMEOUT_MS,
-} from '@pipit/domain/limits';
 import type { EpochMs } from '@pipit/domain/types/common';
 import type { LocationFix } from '@pipit/domain/types/fix';
 import type { Geofence } from '@pipit/domain/types/geofence';
 import type { Watch } from '@pipit/domain/types/watch';
+import {
+  isFixCoarse,
+  isFixStale,
+  isWatchOnline,
+} from '@pipit/domain/watchStatus';
 import { formatDistance } from './numbers';
 import { joinPhrases } from './text';
 import { formatAge, formatTimeWithDay } from './time';
-
-const FIX_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
 export interface WatchStatus {
   isOnline: boolean;
@@ -29,22 +28,6 @@ export interface WatchStatus {
   detail: string;
   /** "At School · 1 min ago" */
   summary: string;
-}
-
-/** Checks lastSeenAt too, because `online` in the offline copy can be outdated. */
-export function isWatchOnline(
-  { online, lastSeenAt }: Watch,
-  currentTime: EpochMs,
-): boolean {
-  return (
-    online &&
-    lastSeenAt !== null &&
-    currentTime - lastSeenAt < OFFLINE_TIMEOUT_MS
-  );
-}
-
-export function isFixCoarse({ accuracyM }: MeasuredPosition): boolean {
-  return accuracyM > MAX_TRACK_ACCURACY_M;
 }
 
 /** Returns "at School", "near School" or "350 m from Home"; null when geofences is empty. */
@@ -70,18 +53,6 @@ export function describePosition(
   }
   const distance = formatDistance(Math.round(nearest.distanceM / 10) * 10);
   return `${isFixCoarse(position) ? 'about ' : ''}${distance} from ${nearest.name}`;
-}
-
-function isFixStale(
-  fix: LocationFix,
-  watch: Watch,
-  currentTime: EpochMs,
-): boolean {
-  const maxAgeMs = Math.min(
-    watch.locationIntervalMin * MINUTE_MS + FIX_GRACE_PERIOD_MS,
-    OFFLINE_TIMEOUT_MS,
-  );
-  return currentTime - fix.recordedAt > maxAgeMs;
 }
 
 function formatArrival(
@@ -125,7 +96,7 @@ export function describeWatchStatus(
     };
   }
 
-  const geofences = allGeofences.filter(geofence => geofence.enabled);
+  const geofences = filterEnabledGeofences(allGeofences);
   const position = describePosition(latestFix, geofences);
 
   if (

@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { createCommand, subscribeToCommand } from '../services/commandService';
 import { subscribeWithRetry } from '../services/retry';
 import { useAction } from './useAction';
+import { useIsAppActive } from './useIsAppActive';
 import { useSession } from './useSession';
 
 export type CommandResult = Exclude<CommandState, 'queued' | 'sent'>;
@@ -26,6 +27,7 @@ export function useCommand(
   onResult: (result: CommandResult) => void,
 ): CommandProgress {
   const session = useSession();
+  const isAppActive = useIsAppActive();
   const [commandId, setCommandId] = useState<string | null>(null);
   const [isDelivered, setIsDelivered] = useState(false);
   const creation = useAction(async () =>
@@ -44,19 +46,23 @@ export function useCommand(
     if (!commandId) {
       return;
     }
-    // The server's timeout does not reach a phone that has lost its connection.
-    const timer = setTimeout(() => handleState('timeout'), COMMAND_TIMEOUT_MS);
-    const unsubscribe = subscribeWithRetry<Command | null>(
+    return subscribeWithRetry<Command | null>(
       observer => subscribeToCommand(session, watchId, commandId, observer),
       {
         onData: command => command && handleState(command.state),
       },
     );
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
   }, [commandId, session, watchId]);
+
+  // The server's timeout does not reach a phone that has lost its connection. In the
+  // background, as during a Listen call, the result may only be waiting for the app to resume.
+  useEffect(() => {
+    if (!commandId || !isAppActive) {
+      return;
+    }
+    const timer = setTimeout(() => handleState('timeout'), COMMAND_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [commandId, isAppActive]);
 
   return {
     sendCommand: creation.run,

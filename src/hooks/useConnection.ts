@@ -1,3 +1,5 @@
+import { useBackend } from '../contexts/DependenciesContext';
+import { reconnectFirestore } from '../services/connectionService';
 import { restartSync } from '../store/slices/deviceSlice';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -12,11 +14,18 @@ interface SyncStatus {
 }
 
 export function useSyncStatus(): SyncStatus {
+  const backend = useBackend();
   const dispatch = useAppDispatch();
   const hasSyncFailed = useAppSelector(
     ({ device }) =>
       !device.isConnected ||
       Object.keys(device.failedSubscriptionIds).length > 0,
   );
-  return { hasSyncFailed, retrySync: () => dispatch(restartSync()) };
+  return {
+    hasSyncFailed,
+    retrySync() {
+      reconnectFirestore(backend);
+      dispatch(restartSync());
+    },
+  };
 }

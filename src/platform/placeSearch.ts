@@ -1,15 +1,11 @@
 import type { Place, PlaceSearch } from './adapters';
-import { splitSearchWords } from './searchText';
+import { containsPrefixes, splitSearchWords } from './searchText';
 
 const MAX_RESULT_COUNT = 5;
 
 interface PlaceWords {
   nameWords: string[];
   descriptionWords: string[];
-}
-
-function containsPrefixes(words: string[], prefixes: string[]): boolean {
-  return prefixes.every(prefix => words.some(word => word.startsWith(prefix)));
 }
 
 /** Ordered from the best match to the weakest. */

@@ -24,3 +24,8 @@ export function splitSearchWords(text: string): string[] {
     .split(/[\s.,;:!?()"“”/_–—-]+/)
     .filter(Boolean);
 }
+
+/** Returns true if each of prefixes starts one of words. */
+export function containsPrefixes(words: string[], prefixes: string[]): boolean {
+  return prefixes.every(prefix => words.some(word => word.startsWith(prefix)));
+}

@@ -2,6 +2,7 @@ import { PUSH_CONFIRMATION_TIMEOUT_MS } from '@pipit/domain/limits';
 import type { WithId } from '@pipit/domain/types/common';
 import type { PushMessage } from '@pipit/domain/types/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { Unsubscribe } from '../platform/adapters';
 import type { NotificationPresenter, PushGateway } from '../platform/push';
@@ -16,8 +17,10 @@ const TOKEN_STORAGE_KEY = 'pipit/pushToken';
 type MessageListener = (message: WithId<PushMessage>) => void;
 
 /**
- * Calls listener once for each new message. A message older than
- * PUSH_CONFIRMATION_TIMEOUT_MS has already gone out by SMS or e-mail, and is skipped.
+ * Calls listener once for each new message. One that is older than
+ * PUSH_CONFIRMATION_TIMEOUT_MS is skipped, because an alert has gone out by SMS or
+ * e-mail by then. A child's message has no such fallback, so it is skipped only
+ * while the app is on screen and shows its unread count.
  */
 function subscribeToNewMessages(
   session: Session,
@@ -42,7 +45,9 @@ function subscribeToNewMessages(
       const silencesSos =
         message.kind === 'sos_acknowledged' &&
         openSosAlertIds.delete(message.alertId);
-      if ((isNew && isRecent) || silencesSos) {
+      const isOnlyNotice =
+        message.kind === 'message' && AppState.currentState === 'background';
+      if ((isNew && (isRecent || isOnlyNotice)) || silencesSos) {
         if (message.kind === 'sos') {
           openSosAlertIds.add(message.alertId);
         }

@@ -32,7 +32,7 @@ const reduceSlices = combineSlices(
 export type RootState = ReturnType<typeof reduceSlices>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
 
-/** Drops the data that the server can send again, and keeps the outbox. */
+/** Resets the offline copy except for the outbox, whose messages exist nowhere else. */
 export const discardServerData = createAction('store/discardServerData');
 
 function reduceState(

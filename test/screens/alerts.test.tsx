@@ -175,6 +175,20 @@ describe('an open SOS', () => {
     expect(screen.getByText('Mia needs help')).toBeOnTheScreen();
   });
 
+  it('stays on screen when the notification of a message is opened', async () => {
+    const { adapters } = await presentSos();
+
+    await act(async () =>
+      adapters.pushGateway.emitOpen({
+        kind: 'message',
+        watchId: watch.watchId,
+        alertId: null,
+      }),
+    );
+
+    expect(screen.getByText('Mia needs help')).toBeOnTheScreen();
+  });
+
   it('shares the live position', async () => {
     await addGeofence(watch, { name: 'Park', center: TOWN.park });
     const { adapters } = await presentSos();

@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@pipit/domain/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 import { auth, firestore } from '../support/fixtures/admin';
+import offlineCopyV1 from '../support/fixtures/offlineCopyV1.json';
 import { createUser } from '../support/fixtures/users';
 import { waitUntil } from '../support/fixtures/waitUntil';
 import { addGeofence } from '../support/fixtures/watchDocuments';
@@ -50,6 +52,21 @@ describe('the offline copy', () => {
     expect(await screen.findByText('41%')).toBeOnTheScreen();
   });
 
+  it('opens in format version 1, with its unsent message and draft', async () => {
+    await AsyncStorage.setItem(OFFLINE_COPY_KEY, JSON.stringify(offlineCopyV1));
+    const { email } = JSON.parse(offlineCopyV1.account).profile;
+    await renderApp({ user: await createUser({ email }), isConnected: false });
+
+    await pressButton(/^Mia, Was at School/);
+    await pressButton('Message');
+
+    expect(await screen.findByText(/· Delivered$/)).toBeOnTheScreen();
+    expect(screen.getByText('Dinner is ready')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message Mia')).toHaveDisplayValue(
+      'Remember your',
+    );
+  });
+
   it('is not shown to another account', async () => {
     await renderWithOfflineCopy();
 
@@ -85,6 +102,19 @@ describe('the offline copy', () => {
     await pressButton('Back to Pipit');
 
     expect(await screen.findByText('Mia')).toBeOnTheScreen();
+  });
+});
+
+describe('a connection that is lost while the phone keeps its network', () => {
+  it('shows a banner until Retry reconnects', async () => {
+    const { backend } = await renderWithOfflineCopy();
+    await disableNetwork(backend.firestore);
+    await screen.findByText('Can’t reach Pipit');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('At School · 1 min ago')).toBeOnTheScreen();
+    expect(screen.queryByText('Can’t reach Pipit')).toBeNull();
   });
 });
 

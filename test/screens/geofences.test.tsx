@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { TOWN } from '../../dev/town/coordinates';
 import { createUser } from '../support/fixtures/users';
 import { waitUntil } from '../support/fixtures/waitUntil';
@@ -43,6 +44,11 @@ async function saveGeofence() {
   await pressButton('Save');
   await screen.findByText('Fence saved');
   return (await listWatchDocuments(watch, 'geofences'))[0];
+}
+
+/** Sends the open dialog or sheet the event of Android's back button. */
+function pressAndroidBack() {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 }
 
 async function addCoGuardian() {
@@ -175,6 +181,28 @@ describe('an own geofence', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('asks before an edited expected arrival is discarded', async () => {
+    await openSchoolEditor();
+    await pressButton('Expected arrival, Off');
+    await pressControl('checkbox', 'Saturday');
+
+    pressAndroidBack();
+
+    expect(
+      await screen.findByRole('button', { name: /^Discard/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the delete confirmation open while its request is pending', async () => {
+    await openSchoolEditor();
+    await pressButton('Delete fence');
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+
+    pressAndroidBack();
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
   });
 
   it('keeps the input when a save is refused offline', async () => {

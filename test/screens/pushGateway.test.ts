@@ -1,6 +1,7 @@
 import { PUSH_CONFIRMATION_TIMEOUT_MS } from '@pipit/domain/limits';
 import { waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
+import { AppState } from 'react-native';
 import { createPushGateway } from '../../src/services/pushGateway';
 import { convertTimeFields, firestore } from '../support/fixtures/admin';
 import { createUser, type TestUser } from '../support/fixtures/users';
@@ -39,6 +40,10 @@ async function startGateway(user: TestUser) {
   };
 }
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
 it.each([
   [
     'older than the confirmation timeout',
@@ -54,6 +59,19 @@ it.each([
   await waitUntil(() => displayedIds.includes('new'));
 
   expect(displayedIds).toEqual(['new']);
+});
+
+it('displays a child’s late message while the app is in the background', async () => {
+  const user = await createUser();
+  const createdAt = Date.now() - 2 * PUSH_CONFIRMATION_TIMEOUT_MS;
+  await addPushMessage(user, 'alert', { createdAt });
+  await addPushMessage(user, 'voice', { kind: 'message', createdAt });
+  AppState.currentState = 'background';
+
+  const { displayedIds } = await startGateway(user);
+  await waitUntil(() => displayedIds.includes('voice'));
+
+  expect(displayedIds).toEqual(['voice']);
 });
 
 it('displays each message once', async () => {

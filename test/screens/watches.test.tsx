@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { TOWN } from '../../dev/town/coordinates';
 import { createFakeAdapters } from '../support/fakeAdapters';
+import { addVoiceMessage } from '../support/fixtures/messages';
 import { createUser } from '../support/fixtures/users';
 import { waitUntil } from '../support/fixtures/waitUntil';
 import { sendReport } from '../support/fixtures/watchApi';
@@ -36,6 +37,17 @@ async function scanCode(value: string) {
 }
 
 describe('Watch list', () => {
+  it('counts the unread messages on the card', async () => {
+    const watch = await createBoundWatch(await createUser());
+    await addVoiceMessage(watch, 1);
+
+    await renderApp({ user: watch.primary });
+
+    expect(
+      await screen.findByRole('button', { name: /^Mia, .*1 new message,/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('shows a banner while notifications are denied', async () => {
     await renderApp({
       user: await createUser(),

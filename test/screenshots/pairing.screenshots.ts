@@ -8,7 +8,7 @@ import {
   openPairing,
 } from '../support/browser/controls';
 import { openApp } from '../support/browser/openApp';
-import { scanQrCode } from '../support/browser/phone';
+import { scanQrCode, setAirplaneMode } from '../support/browser/phone';
 import { pickDate } from '../support/browser/pickers';
 import { processDeadlinesAfter } from '../support/fixtures/deadlines';
 import { createUser } from '../support/fixtures/users';
@@ -100,4 +100,22 @@ it('a watch that is already bound', async () => {
   await captureState(primaryPage, 'watches/access-request');
   await getButton(primaryPage, 'Approve').click();
   await expectVisible(getButton(page, /^Mia,/));
+});
+
+it('a claim whose time runs out while the phone is offline', async () => {
+  const device = await provisionWatch();
+  const page = await openApp({ user: await createUser() });
+  await openPairing(page);
+  await scanQrCode(page, device.pairingUri);
+  await fillChildDetails(page);
+  await getButton(page, 'Save').click();
+  await expectVisible(getButton(page, 'Cancel pairing'));
+
+  await setAirplaneMode(page, true);
+  await page.clock.setSystemTime(Date.now() + PAIRING_TIMEOUT_MS);
+  await expectVisible(page.getByText('We can’t check the pairing'));
+  await captureState(page, 'pairing/result-unknown');
+  await getButton(page, 'Back').click();
+  await expectVisible(page.getByText('Go online to see the result'));
+  await captureState(page, 'watches/pairing-result-unknown');
 });

@@ -9,6 +9,7 @@ import {
 } from '../support/browser/offlineCopy';
 import { openApp } from '../support/browser/openApp';
 import { setAirplaneMode } from '../support/browser/phone';
+import { addVoiceMessage } from '../support/fixtures/messages';
 import { createUser } from '../support/fixtures/users';
 import { addAlert, addGeofence } from '../support/fixtures/watchDocuments';
 import {
@@ -86,8 +87,10 @@ it('several watches', async () => {
     radiusM: 150,
   });
   await addAlert(leo, { type: 'low_battery', batteryPct: 14 });
+  await addVoiceMessage(mia, 4);
   await expectVisible(page.getByText('Leo’s battery is low'));
-  await captureState(page, 'watches/several');
+  await expectVisible(page.getByText('1 new'));
+  await captureState(page, 'watches/several', { includesSmallPhone: true });
 
   await updateWatch(mia, {
     online: false,

@@ -3,37 +3,38 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAdapters } from '../../contexts/DependenciesContext';
+import type { PushTarget } from '../../platform/push';
 import { useOpenAlert } from './useOpenAlert';
 import { useStoredAlerts } from './useStoredAlerts';
 
 function usePushNavigation(): void {
   const navigation = useNavigation();
   const { pushGateway } = useAdapters();
+  const openAlert = useOpenAlert();
   const openSosAlerts = useStoredAlerts('openSosAlerts');
 
-  // A watch has one SosDetail route, so the notification of an earlier SOS must not replace an open one.
-  const openSosDetail = useEffectEvent((watchId: string, alertId: string) => {
-    const openSos = openSosAlerts.find(alert => alert.watchId === watchId);
-    navigation.navigate('SosDetail', {
-      watchId,
-      alertId: openSos?.id ?? alertId,
-    });
-  });
+  const openTarget = useEffectEvent(
+    ({ kind, watchId, alertId }: PushTarget) => {
+      if (kind === 'message') {
+        navigation.navigate('Messages', { watchId });
+      } else if (kind === 'sos_test') {
+        navigation.navigate('SosTest', { watchId });
+      } else if (alertId !== null) {
+        const screenName = kind === 'alert' ? 'AlertDetail' : 'SosDetail';
+        navigation.navigate(screenName, { watchId, alertId });
+      }
+      const openSos =
+        openSosAlerts.find(alert => alert.watchId === watchId) ??
+        openSosAlerts.at(0);
+      if (openSos) {
+        openAlert(openSos);
+      }
+    },
+  );
 
   useEffect(
-    () =>
-      pushGateway.onOpen(({ kind, watchId, alertId }) => {
-        if (kind === 'message') {
-          navigation.navigate('Messages', { watchId });
-        } else if (kind === 'sos_test') {
-          navigation.navigate('SosTest', { watchId });
-        } else if (kind === 'alert' && alertId !== null) {
-          navigation.navigate('AlertDetail', { watchId, alertId });
-        } else if (alertId !== null) {
-          openSosDetail(watchId, alertId);
-        }
-      }),
-    [navigation, pushGateway],
+    () => pushGateway.onOpen(target => openTarget(target)),
+    [pushGateway],
   );
 }
 

@@ -2,13 +2,13 @@ import type { WatchAlert } from '@pipit/domain/alertFeed';
 import { MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
 import type { Coordinate } from '@pipit/domain/types/common';
 import type { LocationFix } from '@pipit/domain/types/fix';
+import { isFixCoarse } from '@pipit/domain/watchStatus';
 import { useCallback, useMemo } from 'react';
 import {
   describeSosStatus,
   getLivePeriodEndTime,
   type SosStatus,
 } from '../../format/sos';
-import { isFixCoarse } from '../../format/watchStatus';
 import { subscribeToFixes } from '../../services/fixService';
 import { useCurrentTime } from '../useCurrentTime';
 import { useSession } from '../useSession';

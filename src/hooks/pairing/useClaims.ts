@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { unpairWatch } from '../../services/watchService';
 import { removePendingPhoto } from '../../store/slices/pairingSlice';
 import { useAction, type Action } from '../useAction';
+import { useSyncStatus } from '../useConnection';
 import { useCurrentTime } from '../useCurrentTime';
 import { useSession } from '../useSession';
 import { useAppDispatch, useAppSelector } from '../useStore';
@@ -24,7 +25,8 @@ export function useLastKnownClaim(claimId: string): WithId<Watch> | undefined {
 }
 
 interface ClaimProgress {
-  state: 'waiting' | 'confirming' | 'expired' | 'replaced';
+  /** `unknown` is a claim whose time ran out while the phone received no updates. */
+  state: 'waiting' | 'confirming' | 'expired' | 'replaced' | 'unknown';
   remainingMs: number;
   cancellation: Action;
 }
@@ -32,6 +34,7 @@ interface ClaimProgress {
 export function useClaimProgress(claim: WithId<Watch>): ClaimProgress {
   const session = useSession();
   const dispatch = useAppDispatch();
+  const { hasSyncFailed } = useSyncStatus();
   const remainingMs = Math.min(
     (claim.pairingExpiresAt ?? 0) - useCurrentTime(SECOND_MS),
     PAIRING_TIMEOUT_MS,
@@ -41,6 +44,9 @@ export function useClaimProgress(claim: WithId<Watch>): ClaimProgress {
     dispatch(removePendingPhoto(claim.id));
   });
 
+  if (remainingMs <= 0 && claim.bindingState === 'pending' && hasSyncFailed) {
+    return { state: 'unknown', remainingMs: 0, cancellation };
+  }
   if (remainingMs <= 0) {
     return {
       state: claim.unboundReason === 'replaced' ? 'replaced' : 'expired',

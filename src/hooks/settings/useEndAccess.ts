@@ -4,7 +4,8 @@ import { useAction, type Action } from '../useAction';
 import { useSession } from '../useSession';
 import { useNickname } from '../useWatch';
 
-// WatchGuard closes the watch's screens and shows a toast when either action succeeds.
+// WatchGuard closes the watch's screens and shows a toast when access ends. Unpairing
+// responds only after it has deleted the history, so its own toast replaces that one.
 
 export function useUnpairWatch(watchId: string): Action {
   const session = useSession();

@@ -13,7 +13,7 @@ import { useSession } from '../useSession';
 import { useWatch } from '../useWatch';
 import { useFamily } from './useFamily';
 
-interface GuardianRemoval extends Action<[{ removesNumber: boolean }]> {
+export interface GuardianRemoval extends Action<[{ removesNumber: boolean }]> {
   isEmergencyContact: boolean;
   isAllowedCaller: boolean;
 }

@@ -2,10 +2,12 @@ import type { ExpectedArrival } from '@pipit/domain/types/geofence';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { DISCARD_CONFIRMATION } from '../../components/Confirmation';
 import { DateField } from '../../components/fields/DateField';
 import { TimeField } from '../../components/fields/TimeField';
 import { WeekdayField } from '../../components/fields/WeekdayField';
 import { Sheet } from '../../components/Sheet';
+import { SheetConfirmation } from '../../components/SheetConfirmation';
 import { Text } from '../../components/Text';
 import { getActivePauseDate } from '../../format/geofence';
 import { getPhoneTimeZone } from '../../format/locale';
@@ -35,10 +37,33 @@ export function ExpectedArrivalSheet({
   const { nickname, timeZone } = useWatch(watchId);
   const currentTime = useCurrentTime();
   const [phoneTimeZone] = useState(getPhoneTimeZone);
-  const [arrival, setArrival] = useState(value ?? DEFAULT_ARRIVAL);
+  const [initialArrival] = useState(value ?? DEFAULT_ARRIVAL);
+  const [arrival, setArrival] = useState(initialArrival);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const hasChanges = arrival !== initialArrival;
   const hasWeekdays = arrival.weekdays.length > 0;
+  const discardChanges = (): void => onClose(value);
+
+  if (isConfirmingDiscard) {
+    return (
+      <Sheet
+        canSwipeToClose={false}
+        onClose={() => setIsConfirmingDiscard(false)}
+      >
+        <SheetConfirmation
+          {...DISCARD_CONFIRMATION}
+          onConfirm={discardChanges}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title="Expected arrival" onClose={() => onClose(value)}>
+    <Sheet
+      title="Expected arrival"
+      canSwipeToClose={!hasChanges}
+      onClose={hasChanges ? () => setIsConfirmingDiscard(true) : discardChanges}
+    >
       <Text color="textSecondary">
         We’ll alert the family if {nickname} isn’t here on time.
       </Text>

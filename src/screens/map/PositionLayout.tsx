@@ -1,3 +1,4 @@
+import { filterEnabledGeofences } from '@pipit/domain/geofence';
 import type { LocationFix } from '@pipit/domain/types/fix';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share from 'lucide-react-native/icons/share';
@@ -33,7 +34,7 @@ export function PositionLayout({
   refreshButton,
   panel,
 }: PositionLayoutProps): ReactNode {
-  const geofences = useGeofences(watchId).filter(geofence => geofence.enabled);
+  const geofences = filterEnabledGeofences(useGeofences(watchId));
   const { region, stopFollowing, resumeFollowing } = useFollowedRegion(
     usePositionRegion(fix, geofences, MIN_VISIBLE_RADIUS_M),
   );

@@ -1,11 +1,11 @@
 import { LOW_BATTERY_PCT } from '@pipit/domain/limits';
 import type { Watch } from '@pipit/domain/types/watch';
+import { isFixCoarse } from '@pipit/domain/watchStatus';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import WatchIcon from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
-import { isFixCoarse } from '../../format/watchStatus';
 
 /** Shows the most important of the watch's current problems, if it has any. */
 export function WatchWarning({ watch }: { watch: Watch }): ReactNode {

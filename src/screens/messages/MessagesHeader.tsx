@@ -1,3 +1,4 @@
+import { isWatchOnline } from '@pipit/domain/watchStatus';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { BackButton, HeaderRow } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { formatTimeWithDay } from '../../format/time';
-import { isWatchOnline } from '../../format/watchStatus';
 import { useCallWatch } from '../../hooks/useCallWatch';
 import { useIsConnected } from '../../hooks/useConnection';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

@@ -37,6 +37,11 @@ const STATE_TEXTS = {
     message:
       'The code on the watch was scanned with another phone. Try again to ask them for access.',
   },
+  unknown: {
+    title: 'We can’t check the pairing',
+    message:
+      'The watch may have answered. The result will show here when this phone is back online.',
+  },
 };
 
 interface ClaimStepProps {
@@ -54,7 +59,9 @@ export function ClaimStep({ claim, onRestart }: ClaimStepProps): ReactNode {
       header={<PairingHeader stepNumber={3} />}
       footer={
         <>
-          {!isPending && <Button label="Try again" onPress={onRestart} />}
+          {!isPending && state !== 'unknown' && (
+            <Button label="Try again" onPress={onRestart} />
+          )}
           <Button
             label="Cancel pairing"
             variant="plain"

@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { SheetConfirmation } from '../../components/SheetConfirmation';
 import { formatOptionalPhoneNumber } from '../../format/family';
+import { useGuardianRemoval } from '../../hooks/settings/useGuardianRemoval';
 import { useRoleTransfer } from '../../hooks/settings/useRoleTransfer';
 import { RemoveGuardianConfirmation } from './RemoveGuardianConfirmation';
 
@@ -26,10 +27,12 @@ export function GuardianSheet({
     'details',
   );
   const transfer = useRoleTransfer(guardian, onClose);
+  const removal = useGuardianRemoval(guardian, onClose);
   const { relationship, displayName, email, phoneE164 } = guardian;
   return (
     <Sheet
       title={step === 'details' ? relationship : undefined}
+      isPending={transfer.isPending || removal.isPending}
       onClose={onClose}
     >
       {step === 'details' && (
@@ -77,7 +80,7 @@ export function GuardianSheet({
       {step === 'remove' && (
         <RemoveGuardianConfirmation
           guardian={guardian}
-          onRemoved={onClose}
+          removal={removal}
           onCancel={() => setStep('details')}
         />
       )}

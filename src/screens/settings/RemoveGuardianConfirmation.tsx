@@ -6,24 +6,23 @@ import { Toggle } from '../../components/fields/Toggle';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SheetConfirmation } from '../../components/SheetConfirmation';
-import { useGuardianRemoval } from '../../hooks/settings/useGuardianRemoval';
+import type { GuardianRemoval } from '../../hooks/settings/useGuardianRemoval';
 import { useNickname } from '../../hooks/useWatch';
 
 const TOGGLE_LABEL = 'Remove their number too';
 
 interface RemoveGuardianConfirmationProps {
   guardian: Guardianship;
-  onRemoved: () => void;
+  removal: GuardianRemoval;
   onCancel: () => void;
 }
 
 export function RemoveGuardianConfirmation({
   guardian,
-  onRemoved,
+  removal,
   onCancel,
 }: RemoveGuardianConfirmationProps): ReactNode {
   const nickname = useNickname(guardian.watchId);
-  const removal = useGuardianRemoval(guardian, onRemoved);
   const [removesNumber, setRemovesNumber] = useState(true);
   return (
     <SheetConfirmation

@@ -18,12 +18,16 @@ export function ClaimCard({ claim }: { claim: WithId<Watch> }): ReactNode {
     state === 'confirming' ? 'Confirm on the watch' : 'Waiting for the watch';
   return (
     <ListCard>
-      {remainingMs > 0 ? (
+      {remainingMs > 0 || state === 'unknown' ? (
         <ListRow
           icon={Hourglass}
           tone="info"
           title={`Pairing ${claim.nickname}’s watch`}
-          subtitle={`${nextStep} · ${formatTimer(remainingMs)} left`}
+          subtitle={
+            state === 'unknown'
+              ? 'Go online to see the result'
+              : `${nextStep} · ${formatTimer(remainingMs)} left`
+          }
           onPress={openProgress}
         />
       ) : (

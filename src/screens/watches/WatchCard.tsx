@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WatchAvatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
 import { BatteryBadge } from '../../components/BatteryBadge';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatSpokenBattery } from '../../format/battery';
+import { useUnreadMessageCount } from '../../hooks/messages/useUnreadMessageCount';
 import { useIsWatchLoaded, useWatch } from '../../hooks/useWatch';
 import { useWatchStatus } from '../../hooks/useWatchStatus';
 import { spacing } from '../../theme/tokens';
@@ -30,11 +33,20 @@ function LoadedWatchCard({ watchId, hasLargeMap }: WatchCardProps): ReactNode {
   const navigation = useNavigation();
   const watch = useWatch(watchId);
   const { isOnline, summary } = useWatchStatus(watchId);
+  const unreadCount = useUnreadMessageCount(watchId);
+  const spokenUnreadCount =
+    unreadCount > 0 &&
+    `${unreadCount} new ${unreadCount === 1 ? 'message' : 'messages'}`;
   return (
     <Touchable
-      aria-label={[watch.nickname, summary, formatSpokenBattery(watch)].join(
-        ', ',
-      )}
+      aria-label={[
+        watch.nickname,
+        summary,
+        spokenUnreadCount,
+        formatSpokenBattery(watch),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('MapHome', { watchId })}
     >
       <Card isPadded={false}>
@@ -55,6 +67,15 @@ function LoadedWatchCard({ watchId, hasLargeMap }: WatchCardProps): ReactNode {
             <Text variant="secondary" color="textSecondary">
               {summary}
             </Text>
+            {unreadCount > 0 && (
+              <View style={styles.unread}>
+                <Badge
+                  icon={MessageCircle}
+                  tone="primary"
+                  label={`${unreadCount} new`}
+                />
+              </View>
+            )}
           </View>
           <BatteryBadge watch={watch} />
         </View>
@@ -72,4 +93,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1 },
+  unread: { marginTop: spacing.xs, alignItems: 'flex-start' },
 });

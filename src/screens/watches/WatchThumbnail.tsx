@@ -1,3 +1,4 @@
+import { filterEnabledGeofences } from '@pipit/domain/geofence';
 import type { LocationFix } from '@pipit/domain/types/fix';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +27,7 @@ export function WatchThumbnail({
   description,
   isLarge,
 }: WatchThumbnailProps): ReactNode {
-  const geofences = useGeofences(watchId).filter(geofence => geofence.enabled);
+  const geofences = filterEnabledGeofences(useGeofences(watchId));
   const region = usePositionRegion(fix, geofences, MIN_VISIBLE_RADIUS_M);
   return (
     <View
