@@ -1,7 +1,20 @@
 const reactNativePreset = require('@react-native/jest-preset');
 
 const ENVIRONMENT_SETUP_PATH = '<rootDir>/test/support/setUpEnvironment.js';
-const RETRY_SETUP_PATH = '<rootDir>/test/support/retryEmulatorFaults.js';
+
+const PRECOMPILED_PACKAGES = [
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'react-native-gesture-handler/lib',
+  'react-native-reanimated/lib',
+  'react-native-screens/lib',
+  'react-native-svg/lib',
+  'react-native-worklets/lib',
+  'react-redux',
+  'uuid',
+];
 
 function createNodeProject(name) {
   return {
@@ -30,11 +43,13 @@ function createPhoneProject(platform) {
       ENVIRONMENT_SETUP_PATH,
       '<rootDir>/test/support/setUpNetwork.js',
     ],
-    setupFilesAfterEnv: [
-      '<rootDir>/test/support/setUpPhone.js',
-      RETRY_SETUP_PATH,
-    ],
-    transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
+    transform: {
+      // These hold no Flow types, and compile many times faster without Babel.
+      [`node_modules/(${PRECOMPILED_PACKAGES.join('|')})/.*\\.m?js$`]:
+        '@swc/jest',
+      ...reactNativePreset.transform,
+    },
     transformIgnorePatterns: [
       'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@notifee|lucide-react-native|(.*/)?uuid|immer|react-redux|@reduxjs))',
     ],
@@ -49,7 +64,7 @@ module.exports = {
     ...['unit', 'functions', 'rules'].map(createNodeProject),
     {
       ...createNodeProject('acceptance'),
-      setupFilesAfterEnv: [RETRY_SETUP_PATH],
+
       globalSetup: '<rootDir>/test/support/browser/buildPreview.js',
       testEnvironment: '<rootDir>/test/support/browser/environment.js',
       globals: { DEVICE_SCALE_FACTOR: 1 },

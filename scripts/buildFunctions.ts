@@ -6,7 +6,8 @@ import { assertNoDevelopmentCode } from './assertNoDevelopmentCode';
 
 /**
  * Writes a self-contained functions directory. Cloud builds cannot resolve a
- * workspace package, so @pipit/domain is bundled and the rest is pinned.
+ * workspace package, so @pipit/domain is bundled and the other direct
+ * dependencies are listed with their exact versions.
  */
 export async function buildFunctions(
   entryPath: string,

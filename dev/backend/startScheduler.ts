@@ -1,8 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@pipit/domain/limits';
-import { processDueDeadlines } from '../../functions/src/deadlines/processDeadlines';
 import { purgeHistory } from '../../functions/src/retention/purgeHistory';
 import type { Dependencies } from '../../functions/src/runtime/dependencies';
 import type { RunningServer } from '../startProcess';
+import { processDueDeadlines } from './processDueDeadlines';
 
 const JOBS = [
   { runJob: processDueDeadlines, intervalMs: 2 * SECOND_MS },

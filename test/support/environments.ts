@@ -1,8 +1,8 @@
 import { TEST_ENVIRONMENT, type Environment } from '../../dev/environments';
 
 /**
- * One environment per Jest worker. In a shared emulator, each commit runs every
- * worker's listeners again, and it fails when one of them closes at that moment.
+ * One environment per Jest worker, so that a test can clear the database and
+ * process deadlines without affecting the other worker's test.
  */
 export const WORKER_ENVIRONMENTS: Environment[] = [
   TEST_ENVIRONMENT,

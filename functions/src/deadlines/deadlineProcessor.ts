@@ -16,7 +16,7 @@ interface DeadlineType<Data> {
   /** Selects the documents that are due by endTime, in the order of their due times. */
   buildQuery(firestore: Firestore, endTime: EpochMs): Query<Data>;
   getDueTime(data: Data): EpochMs;
-  /** The snapshot may be a minute old and runs may overlap, so this re-reads it or writes with a precondition. */
+  /** The snapshot may be a minute old and a run can be delivered twice, so this re-reads it or writes with a precondition. */
   applyDeadline(
     dependencies: Dependencies,
     snapshot: QueryDocumentSnapshot<Data>,

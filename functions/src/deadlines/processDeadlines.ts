@@ -117,7 +117,7 @@ const processDeliveries = createDeadlineProcessor({
   applyDeadline: attemptDueDelivery,
 });
 
-const PROCESSORS = [
+export const DEADLINE_PROCESSORS = [
   processCommandTimeouts,
   processClaimExpiries,
   processNotifications,
@@ -127,23 +127,13 @@ const PROCESSORS = [
   processDeliveries,
 ];
 
-/** Applies the deadlines that are due at getCurrentTime(), one type after another, without waiting. */
-export async function processDueDeadlines(
-  dependencies: Dependencies,
-): Promise<void> {
-  const currentTime = dependencies.getCurrentTime();
-  for (const processDeadlineType of PROCESSORS) {
-    await processDeadlineType(dependencies, currentTime);
-  }
-}
-
 /** Applies each deadline that is due before the next scheduled run, at its due time. */
 export async function processUpcomingDeadlines(
   dependencies: Dependencies,
 ): Promise<void> {
   const endTime = dependencies.getCurrentTime() + RUN_DURATION_MS;
   await settleTasks(
-    PROCESSORS.map(processDeadlineType =>
+    DEADLINE_PROCESSORS.map(processDeadlineType =>
       processDeadlineType(dependencies, endTime),
     ),
     'Querying deadlines failed',

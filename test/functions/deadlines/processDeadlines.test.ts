@@ -1,9 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@pipit/domain/limits';
 import { Timestamp } from 'firebase-admin/firestore';
-import {
-  processDueDeadlines,
-  processUpcomingDeadlines,
-} from '../../../functions/src/deadlines/processDeadlines';
+import { processDueDeadlines } from '../../../dev/backend/processDueDeadlines';
+import { processUpcomingDeadlines } from '../../../functions/src/deadlines/processDeadlines';
 import { captureLogs } from '../support/captureLogs';
 import { setUpDependencies, START_TIME } from '../support/dependencies';
 import { ALEX_PHONE, SAM_PHONE, setUpWatch } from '../support/watchHarness';

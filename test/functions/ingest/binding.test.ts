@@ -1,6 +1,6 @@
 import { parsePairingUri } from '@pipit/domain/pairingUri';
 import { MINUTE_MS } from '@pipit/domain/limits';
-import { processDueDeadlines } from '../../../functions/src/deadlines/processDeadlines';
+import { processDueDeadlines } from '../../../dev/backend/processDueDeadlines';
 import { unpairWatch } from '../../../functions/src/deletion/unpairWatch';
 import { pollDownlink } from '../../../functions/src/downlink/pollDownlink';
 import { ingestReport } from '../../../functions/src/ingest/ingestReport';

@@ -1,7 +1,7 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 
+import { getEmulatorFirestore } from '../../../dev/backend/getEmulatorFirestore';
 import { clearFirestore } from '../../support/clearFirestore';
 import {
   getHandlerProjectId,
@@ -26,7 +26,7 @@ export function setUpDependencies() {
   const app = initializeApp({ projectId }, projectId);
   let currentTime = START_TIME;
   const dependencies = {
-    firestore: getFirestore(app),
+    firestore: getEmulatorFirestore(app),
     auth: getAuth(app),
     pushSender: createRecordingPushSender(),
     mailer: createRecordingMailer(),

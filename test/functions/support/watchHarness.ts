@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@pipit/domain/limits';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
-import { processDueDeadlines } from '../../../functions/src/deadlines/processDeadlines';
+import { processDueDeadlines } from '../../../dev/backend/processDueDeadlines';
 import { respondToWatch } from '../../../functions/src/devices/watchEndpoint';
 import { downlinkEndpoint } from '../../../functions/src/downlink/downlinkEndpoint';
 import { pollDownlink } from '../../../functions/src/downlink/pollDownlink';
