@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The action wraps below the text when less than this width, times the font scale, would remain. */
-const MIN_TEXT_WIDTH = 120;
+const MIN_CONTENT_WIDTH = 152;
 
 interface BannerProps {
   icon: IconGlyph;
@@ -26,19 +26,21 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon glyph={icon} color={tone} />
-      <View accessible aria-live="polite" style={[styles.text, { flexBasis }]}>
-        <Text variant="label" color={tone}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="secondary" color={tone}>
-            {message}
+      <View style={[styles.content, { flexBasis }]}>
+        <Icon glyph={icon} color={tone} />
+        <View accessible aria-live="polite" style={styles.text}>
+          <Text variant="label" color={tone}>
+            {title}
           </Text>
-        )}
+          {message !== undefined && (
+            <Text variant="secondary" color={tone}>
+              {message}
+            </Text>
+          )}
+        </View>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
@@ -61,6 +63,13 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1, paddingVertical: spacing.md },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -6,7 +6,12 @@ import {
 } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import type { ColorName } from '../theme/themes';
-import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
+  typography,
+  type TextVariant,
+} from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,7 +29,10 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
+      )}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -28,6 +28,8 @@ export const sizes = {
 
 export const ANIMATION_DURATION_MS = 200;
 export const MAX_FONT_SCALE = 2;
+/** Text that is already large grows only to this size, so that a word still fits on a line. */
+export const MAX_SCALED_FONT_SIZE = 36;
 
 export const typography = {
   display: {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { SchoolModeBanner } from '../../components/SchoolModeBanner';
 import { Screen } from '../../components/Screen';
@@ -20,13 +20,17 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
     <Screen header={<MessagesHeader watchId={watchId} />} isScrollable={false}>
       {/* On a small phone, the banners would push the composer under the keyboard. */}
       {!isKeyboardVisible && (
-        <View style={styles.banners}>
+        <ScrollView
+          bounces={false}
+          style={styles.bannerArea}
+          contentContainerStyle={styles.banners}
+        >
           <ConnectionBanner message="We’ll send when you’re back." />
           <SchoolModeBanner
             watchId={watchId}
             message="Messages wait until it ends."
           />
-        </View>
+        </ScrollView>
       )}
       <MessageThread watchId={watchId} isRecording={recording.isRecording} />
       <Composer watchId={watchId} recording={recording} />
@@ -36,6 +40,8 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // With large text, the banners would otherwise leave no height for the thread.
+  bannerArea: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
   banners: {
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.xs,

@@ -12,6 +12,7 @@ import { useAdapters } from '../../contexts/DependenciesContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { formatTrackDay } from '../../format/track';
 import type { DaySelection } from '../../hooks/track/useDaySelection';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { getRaisedStyle } from '../../theme/raisedStyle';
 import { radii } from '../../theme/tokens';
 
@@ -24,6 +25,7 @@ export function DayPicker({
   const styles = useStyles();
   const { DateTimePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrowWindow();
   const dayLabel = formatTrackDay(selectedDay, today);
   return (
     <View style={styles.bar}>
@@ -39,7 +41,7 @@ export function DayPicker({
         onPress={() => setIsPickerOpen(true)}
         style={styles.day}
       >
-        <Icon glyph={Calendar} size={18} color="primary" />
+        {!isNarrow && <Icon glyph={Calendar} size={18} color="primary" />}
         <Text variant="bodyStrong" isCentered style={styles.label}>
           {dayLabel}
         </Text>

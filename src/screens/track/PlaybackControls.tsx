@@ -21,6 +21,8 @@ import { MAX_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 
 /** The width of the segment "×16" at a font scale of 1. */
 const SPEED_LABEL_WIDTH = 32;
+/** The speed control wraps below the clock when less than this width would remain. */
+const MIN_CLOCK_WIDTH = 80;
 const SPEED_OPTIONS = PLAYBACK_SPEEDS.map(value => ({
   value,
   label: `×${value}`,
@@ -96,7 +98,7 @@ function PlaybackClock(props: PlaybackControlsProps): ReactNode {
     <Text
       role="timer"
       variant={isNarrow ? 'heading' : 'title'}
-      style={styles.fill}
+      style={styles.clock}
     >
       {clockText}
     </Text>
@@ -125,8 +127,14 @@ function Scrubber({ track, playback }: PlaybackControlsProps): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   narrowRow: { gap: spacing.sm },
+  clock: { flexGrow: 1, flexBasis: MIN_CLOCK_WIDTH },
   fill: { flex: 1 },
   scale: {
     marginTop: -spacing.xs,

@@ -21,12 +21,15 @@ import { TimelineRow } from './TimelineRow';
 interface TimelineProps {
   watchId: string;
   replay: TrackReplay;
+  /** Scrolls with the rows. */
+  header: ReactNode;
 }
 
 /** The day's stops and gaps. It scrolls to the selected one. */
 export function Timeline({
   watchId,
   replay: { track, timeline, selectedEntry, selectEntry },
+  header,
 }: TimelineProps): ReactNode {
   const navigation = useNavigation();
   const { hasSyncFailed } = useSyncStatus();
@@ -79,6 +82,7 @@ export function Timeline({
   return (
     <ScrollView ref={scrollViewRef}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
+        {header}
         {hasSyncFailed && (
           <View style={styles.banner}>
             <ConnectionBanner message="This track may be out of date." />

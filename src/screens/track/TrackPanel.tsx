@@ -1,6 +1,6 @@
 import type { TrackPoint } from '@pipit/domain/track/stops';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Skeleton, SkeletonRow } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -11,13 +11,16 @@ import { radii, sizes, spacing } from '../../theme/tokens';
 import { PlaybackControls } from './PlaybackControls';
 import { Timeline } from './Timeline';
 
+/** At a font scale of 1. */
+const MIN_FIXED_HEADER_PANEL_HEIGHT = 230;
+
 interface TrackPanelProps {
   watchId: string;
   replay: TrackReplay;
   height: number;
 }
 
-/** Unlike MapPanel, it keeps its height from day to day, and its controls do not scroll. */
+/** Unlike MapPanel, it keeps its height from day to day, and its controls scroll only if they would fill it. */
 export function TrackPanel({
   watchId,
   replay,
@@ -25,6 +28,7 @@ export function TrackPanel({
 }: TrackPanelProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
+  const { fontScale } = useWindowDimensions();
   const { status, track, playback } = replay;
   if (status === 'loading') {
     return (
@@ -34,6 +38,15 @@ export function TrackPanel({
     );
   }
   const hasRoute = track.points.length > 1;
+  const isHeaderFixed = height / fontScale >= MIN_FIXED_HEADER_PANEL_HEIGHT;
+  const header = hasRoute ? (
+    <View style={styles.controls}>
+      {' '}
+      <PlaybackControls track={track} playback={playback} />{' '}
+    </View>
+  ) : (
+    <SinglePointSummary point={track.points[0]} />
+  );
   return (
     <View
       style={[
@@ -42,14 +55,12 @@ export function TrackPanel({
         hasRoute ? { height } : { maxHeight: height },
       ]}
     >
-      {hasRoute ? (
-        <View style={styles.controls}>
-          <PlaybackControls track={track} playback={playback} />
-        </View>
-      ) : (
-        <SinglePointSummary point={track.points[0]} />
-      )}
-      <Timeline watchId={watchId} replay={replay} />
+      {isHeaderFixed && header}
+      <Timeline
+        watchId={watchId}
+        replay={replay}
+        header={!isHeaderFixed && header}
+      />
     </View>
   );
 }
