@@ -5,6 +5,7 @@ import {
   signOut,
 } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
+import { InteractionManager } from 'react-native';
 import { App } from '../../src/App';
 import { createBackend } from '../../src/services/backend';
 import { closeFirestore } from '../closeFirestore';
@@ -29,12 +30,17 @@ declare global {
   }
 }
 
+const LIST_RENDER_DEADLINE_MS = 16;
+
 const environment = window.testEnvironment ?? DEV_ENVIRONMENT;
 
 /** Renders the app into rootElement, and the panel beside the phone frame or in a drawer. */
 export function startPhone(rootElement: HTMLElement): void {
   enforceAirplaneMode();
   disableFocusScrolling();
+  // Without a deadline, react-native-web renders a list's next rows in an idle
+  // callback, which Chromium can withhold indefinitely.
+  InteractionManager.setDeadline(LIST_RENDER_DEADLINE_MS);
   const app = initializeApp(getFirebaseOptions(environment));
   const backend = connectToEmulators(
     createBackend(app, browserLocalPersistence),
