@@ -60,6 +60,7 @@ module.exports = {
   testTimeout: 120_000,
   // One per entry of WORKER_ENVIRONMENTS.
   maxWorkers: 2,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
     ...['unit', 'functions', 'rules'].map(createNodeProject),
     {

@@ -1,19 +1,19 @@
 import { ALERT_PAGE_SIZE } from '@pipit/domain/alertFeed';
 import { MINUTE_MS } from '@pipit/domain/limits';
 import type { Page } from 'playwright-core';
-import { openAlertsTab } from '../support/browser/alerts';
-import { expectVisible } from '../support/browser/assertions';
-import { getButton } from '../support/browser/controls';
-import { openApp } from '../support/browser/openApp';
-import { buildAlert } from '../support/buildAlert';
-import { convertTimeFields, firestore } from '../support/fixtures/admin';
+import { openAlertsTab } from '../../support/browser/alerts';
+import { expectVisible } from '../../support/browser/assertions';
+import { getButton } from '../../support/browser/controls';
+import { openApp } from '../../support/browser/openApp';
+import { buildAlert } from '../../support/buildAlert';
+import { convertTimeFields, firestore } from '../../support/fixtures/admin';
 import {
   createCustomToken,
   createUser,
   type TestUser,
-} from '../support/fixtures/users';
-import { waitUntil } from '../support/fixtures/waitUntil';
-import { createBoundWatch } from '../support/fixtures/watches';
+} from '../../support/fixtures/users';
+import { waitUntil } from '../../support/fixtures/waitUntil';
+import { createBoundWatch } from '../../support/fixtures/watches';
 
 const WATCH_COUNT = 10;
 const ALERT_COUNT = 2000;
