@@ -20,8 +20,8 @@ async function runJestWithServers(
   jestArguments: string[],
   signal: AbortSignal,
 ) {
-  // In a run of minutes, Java's optimizing compiler costs more CPU time than it saves.
-  process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
+  // In a run of minutes, Java's optimizing compiler and concurrent collector cost more CPU time than they save.
+  process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   const servers = (
     await Promise.all(WORKER_ENVIRONMENTS.map(startServers))
   ).flat();

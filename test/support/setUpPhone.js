@@ -5,6 +5,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Icons and illustrations are a third of all rendered elements, and no test queries them.
+jest.mock('react-native-svg', () => {
+  const renderNothing = () => null;
+  const components = Object.keys(jest.requireActual('react-native-svg')).map(
+    name => [name, renderNothing],
+  );
+  return { ...Object.fromEntries(components), __esModule: true };
+});
 
 const LIBRARY_WARNINGS = [
   // @react-navigation/stack reads this export.
