@@ -23,14 +23,18 @@ const LIBRARY_WARNINGS = [
   "Couldn't find the scrollable node handle id",
   // The emulator answers 400 on a channel that the SDK has just closed, as at sign-out.
   'transport errored',
+  // A channel to the emulator occasionally fails to open, and the SDK opens another.
+  'Connection failed 1 times',
 ];
 
-const printWarning = console.warn;
-console.warn = (...values) => {
-  if (!LIBRARY_WARNINGS.some(warning => values.join(' ').includes(warning))) {
-    printWarning(...values);
-  }
-};
+for (const level of ['warn', 'error']) {
+  const printMessage = console[level];
+  console[level] = (...values) => {
+    if (!LIBRARY_WARNINGS.some(warning => values.join(' ').includes(warning))) {
+      printMessage(...values);
+    }
+  };
+}
 
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
