@@ -56,6 +56,10 @@ it('a new geofence', async () => {
   });
   await getButton(page, /^Pause through/).click();
   await pickDate(page, new Date(Date.now() + 7 * DAY_MS));
+  await page.keyboard.press('Escape');
+  await expectVisible(page.getByText('Discard your changes?'));
+  await captureState(page, 'geofences/expected-arrival-discard');
+  await getButton(page, 'Keep editing').click();
   await getButton(page, 'Turn on').click();
   await page
     .getByRole('slider', { name: 'Radius' })
